@@ -1,0 +1,12 @@
+import type { ProblemDocument } from './problem.ts';
+
+/** The socket's `changed` event. It carries no content: the app refetches with its own access. */
+export interface ChangedEvent {
+  topic: string;
+  memberId?: string;
+}
+
+/** How the server acknowledges a socket event that it refuses. */
+export interface RefusedEvent {
+  error: ProblemDocument;
+}

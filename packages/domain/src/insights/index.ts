@@ -1,0 +1,3 @@
+export * from './rate.ts';
+export * from './trend.ts';
+export * from './unusual.ts';

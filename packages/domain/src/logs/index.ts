@@ -1,0 +1,5 @@
+export * from './acknowledgement.ts';
+export * from './change.ts';
+export * from './kind.ts';
+export * from './registry.ts';
+export * from './routes.ts';

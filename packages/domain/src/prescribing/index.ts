@@ -1,0 +1,3 @@
+export * from './prescription.ts';
+export * from './routes.ts';
+export * from './versions.ts';

@@ -1,0 +1,4 @@
+export * from './doseTimes.ts';
+export * from './logs.ts';
+export * from './routes.ts';
+export * from './schedule.ts';
