@@ -1,0 +1,3 @@
+import { migration } from './migration.ts';
+
+export const caseload = migration('Caseload1799280000005', 'select 1');

@@ -1,0 +1,3 @@
+import { migration } from './migration.ts';
+
+export const plans = migration('Plans1799280000007', 'select 1');

@@ -1,0 +1,59 @@
+import { randomUUID } from 'node:crypto';
+import helmet from '@fastify/helmet';
+import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
+import type { ServerLog } from '../log.ts';
+import type { Settings } from '../settings.ts';
+
+const BODY_LIMIT_BYTES = 1024 * 1024;
+
+export function httpAdapter(settings: Settings, log: ServerLog): FastifyAdapter {
+  const adapter = new FastifyAdapter({
+    bodyLimit: BODY_LIMIT_BYTES,
+    trustProxy: settings.TRUSTED_PROXIES,
+    genReqId: () => randomUUID(),
+  });
+  adapter
+    .getInstance()
+    .addHook('onRequest', (request, reply, done) => {
+      // A phone's HTTP cache lies outside its encrypted store.
+      reply.header('cache-control', 'no-store').header('x-request-id', request.id);
+      done();
+    })
+    .addHook('preSerialization', (request, reply, payload, done) => {
+      const schema = reply.statusCode < 300 ? request.routeOptions.config.route?.reply : undefined;
+      done(null, schema ? schema.parse(payload) : payload);
+    })
+    .addHook('onResponse', ({ id, method, routeOptions }, { statusCode, elapsedTime }, done) => {
+      // The route's pattern, since the address itself can hold a date or a search.
+      log.lines.info({
+        requestId: id,
+        method,
+        route: routeOptions.url,
+        status: statusCode,
+        ms: Math.round(elapsedTime),
+      });
+      done();
+    })
+    .addHook('onListen', function (done) {
+      log.lines.info(`Stepwell is listening on ${this.listeningOrigin}`);
+      done();
+    });
+  return adapter;
+}
+
+export async function protect(
+  server: NestFastifyApplication,
+  { PUBLIC_URL }: Settings,
+): Promise<void> {
+  await server.register(helmet, {
+    contentSecurityPolicy: {
+      directives: {
+        fontSrc: ["'self'"],
+        // React Native's web build writes its styles into the page.
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        frameAncestors: ["'none'"],
+        upgradeInsecureRequests: PUBLIC_URL?.startsWith('https:') ? [] : null,
+      },
+    },
+  });
+}
