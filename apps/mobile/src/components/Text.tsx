@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
+import { type ColorName, font, typeScale, useColors } from '../theme/index.ts';
+
+export interface TextProps extends NativeTextProps {
+  variant?: keyof typeof typeScale;
+  color?: ColorName;
+  weight?: keyof typeof font;
+  align?: TextStyle['textAlign'];
+  /** Takes the free width of its row, and wraps there. */
+  grow?: boolean;
+}
+
+export function Text({
+  variant = 'row',
+  color = 'text',
+  weight,
+  align,
+  grow,
+  style,
+  ...props
+}: TextProps): ReactNode {
+  const colors = useColors();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      style={[
+        typeScale[variant],
+        { color: colors[color], textAlign: align, flexShrink: 1 },
+        weight && { fontFamily: font[weight] },
+        grow && { flex: 1 },
+        style,
+      ]}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,16 @@
+import { deviceHealth } from '../features/metrics/service/deviceHealth';
+import { notifier } from '../features/reminders/service/notifier';
+import { files } from '../services/device/files';
+import { vault } from '../services/device/vault';
+import { openSocket } from '../services/socket.ts';
+import type { Ports } from './portTypes.ts';
+import { serverUrl } from './serverUrl';
+
+export const ports: Ports = {
+  serverUrl,
+  vault,
+  notifier,
+  healthStore: deviceHealth,
+  files,
+  openSocket,
+};

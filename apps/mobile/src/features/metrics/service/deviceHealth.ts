@@ -1,0 +1,3 @@
+import type { HealthStore } from './deviceHealth.types.ts';
+
+export const deviceHealth: HealthStore = {};

@@ -1,0 +1,3 @@
+import type { Feature } from '../../navigation/index.ts';
+
+export const prescribing: Feature = {};

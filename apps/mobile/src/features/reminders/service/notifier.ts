@@ -1,0 +1,3 @@
+import type { Notifier } from './notifier.types.ts';
+
+export const notifier: Notifier = {};

@@ -1,0 +1,3 @@
+export type * from './feature.ts';
+export * from './routes.ts';
+export * from './Slot.tsx';

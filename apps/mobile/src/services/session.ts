@@ -1,0 +1,98 @@
+import {
+  type Account,
+  type Api,
+  type ChangedEvent,
+  createApi,
+  healthRoutes,
+  type ProblemDocument,
+  type Transport,
+} from '@stepwell/domain';
+import { QueryClient } from '@tanstack/react-query';
+import type { Socket } from 'socket.io-client';
+import type { Ports } from '../config/portTypes.ts';
+import { Connection } from './connection.ts';
+import type { KeyValueStore } from './device/vault.types.ts';
+import { httpTransport } from './http.ts';
+import { OwnerStorage } from './ownerStorage.ts';
+import { present } from './present.ts';
+import { MemberData } from './sync/memberData.ts';
+
+interface SessionParts {
+  account: Account;
+  token: string;
+  ports: Ports;
+  store: KeyValueStore;
+  onRefused: (code: string) => void;
+}
+
+/** Everything that belongs to one sign-in. Nothing in it is shared with the next. */
+export class Session {
+  readonly account: Account;
+  readonly api: Api;
+  readonly socket: Socket;
+  readonly connection: Connection;
+  /** Staff have none: their devices store no member's data. */
+  readonly member?: MemberData;
+  // The socket says when something has changed, so nothing needs refetching by age.
+  readonly queries = new QueryClient({
+    defaultOptions: {
+      queries: {
+        networkMode: 'always',
+        retry: false,
+        staleTime: 60_000,
+        refetchOnWindowFocus: false,
+      },
+      mutations: { networkMode: 'always' },
+    },
+  });
+
+  constructor({ account, token, ports, store, onRefused }: SessionParts) {
+    this.account = account;
+    this.api = createApi(this.watched(httpTransport(ports.serverUrl), onRefused), token);
+    if (account.role === 'member')
+      this.member = new MemberData(new OwnerStorage(store, account.userId), this.api, present);
+
+    this.socket = ports
+      .openSocket(ports.serverUrl, token)
+      .on('changed', ({ topic }: ChangedEvent) => {
+        void this.refetch(topic);
+        if (topic === 'logs' || topic === 'profile') void this.member?.sync.catchUp();
+      });
+    this.connection = new Connection(this.socket, {
+      catchUp: () => {
+        void this.refetch();
+        void this.member?.sync.catchUp();
+      },
+      probe: () => void this.api(healthRoutes.health).catch(() => undefined),
+      refused: onRefused,
+    });
+    this.connection.start(ports.serverUrl);
+  }
+
+  /** Refetches one topic's reads, or all. */
+  async refetch(topic?: string): Promise<void> {
+    const filter = topic ? { queryKey: [topic] } : undefined;
+    // A first fetch that is still under way may have been answered before the change.
+    await this.queries.cancelQueries(filter);
+    await this.queries.invalidateQueries(filter);
+  }
+
+  close(): void {
+    this.connection.stop();
+    this.member?.close();
+    this.queries.clear();
+  }
+
+  private watched(transport: Transport, onRefused: SessionParts['onRefused']): Transport {
+    return async request => {
+      const response = await transport(request).catch((error: unknown) => {
+        this.connection.state.setState({ online: false });
+        throw error;
+      });
+      this.connection.state.setState({ online: true });
+      const code = (response.json as ProblemDocument | undefined)?.code;
+      if (response.status === 401 && code) onRefused(code);
+      return response;
+    };
+  }
+}

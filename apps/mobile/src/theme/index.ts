@@ -1,0 +1,3 @@
+export * from './colors.ts';
+export * from './metrics.ts';
+export * from './useTheme.ts';
