@@ -1,0 +1,9 @@
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+
+const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+const onPath = (process.env.PATH ?? '')
+  .split(delimiter)
+  .flatMap(folder => NAMES.map(name => join(folder, name)));
+
+export const chromiumPath = process.env.CHROMIUM_PATH ?? onPath.find(path => existsSync(path));
