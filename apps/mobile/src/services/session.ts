@@ -3,6 +3,7 @@ import {
   type Api,
   type ChangedEvent,
   createApi,
+  EVERY_TOPIC,
   healthRoutes,
   type ProblemDocument,
   type Transport,
@@ -16,6 +17,8 @@ import { httpTransport } from './http.ts';
 import { OwnerStorage } from './ownerStorage.ts';
 import { present } from './present.ts';
 import { MemberData } from './sync/memberData.ts';
+
+const SYNCED_TOPICS = ['logs', 'profile', EVERY_TOPIC];
 
 interface SessionParts {
   account: Account;
@@ -54,24 +57,17 @@ export class Session {
 
     this.socket = ports
       .openSocket(ports.serverUrl, token)
-      .on('changed', ({ topic }: ChangedEvent) => {
-        void this.refetch(topic);
-        if (topic === 'logs' || topic === 'profile') void this.member?.sync.catchUp();
-      });
+      .on('changed', ({ topic }: ChangedEvent) => this.catchUp(topic));
     this.connection = new Connection(this.socket, {
-      catchUp: () => {
-        void this.refetch();
-        void this.member?.sync.catchUp();
-      },
+      catchUp: () => this.catchUp(EVERY_TOPIC),
       probe: () => void this.api(healthRoutes.health).catch(() => undefined),
       refused: onRefused,
     });
     this.connection.start(ports.serverUrl);
   }
 
-  /** Refetches one topic's reads, or all. */
-  async refetch(topic?: string): Promise<void> {
-    const filter = topic ? { queryKey: [topic] } : undefined;
+  async refetch(topic: string): Promise<void> {
+    const filter = topic === EVERY_TOPIC ? undefined : { queryKey: [topic] };
     // A first fetch that is still under way may have been answered before the change.
     await this.queries.cancelQueries(filter);
     await this.queries.invalidateQueries(filter);
@@ -81,6 +77,11 @@ export class Session {
     this.connection.stop();
     this.member?.close();
     this.queries.clear();
+  }
+
+  private catchUp(topic: string): void {
+    void this.refetch(topic);
+    if (SYNCED_TOPICS.includes(topic)) void this.member?.sync.catchUp();
   }
 
   private watched(transport: Transport, onRefused: SessionParts['onRefused']): Transport {

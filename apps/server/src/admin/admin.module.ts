@@ -1,4 +1,6 @@
 import { Module } from '@nestjs/common';
+import { AdminController } from './admin.controller.ts';
+import { Handover } from './handover.ts';
 
-@Module({})
+@Module({ controllers: [AdminController], providers: [Handover] })
 export class AdminModule {}

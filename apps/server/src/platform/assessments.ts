@@ -23,7 +23,9 @@ export class Assessments {
   }
 
   /** Marks the record as changed. Its row lock also makes one member's transactions take turns. */
-  async request(db: Database, memberId: string): Promise<void> {
-    await db.sql`update member_records set assess_at = least(assess_at, ${this.clock.now()}) where member_id = ${memberId}`;
+  async request(db: Database, ...memberIds: string[]): Promise<void> {
+    await db.sql`
+      update member_records set assess_at = least(assess_at, ${this.clock.now()})
+      where member_id = any(${memberIds})`;
   }
 }

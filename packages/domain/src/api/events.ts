@@ -1,5 +1,8 @@
 import type { ProblemDocument } from './problem.ts';
 
+/** For a change that touches all that someone can see, such as a new care team. */
+export const EVERY_TOPIC = '*';
+
 /** The socket's `changed` event. It carries no content: the app refetches with its own access. */
 export interface ChangedEvent {
   topic: string;

@@ -38,10 +38,15 @@ export class CareAccess {
   }
 
   /** Notes an action whose access was settled in another way. */
-  async audit(db: Database, actor: Actor, action: string, subjectId: string | null): Promise<void> {
+  async audit(
+    db: Database,
+    actor: Actor,
+    action: string,
+    ...subjectIds: (string | null)[]
+  ): Promise<void> {
     await db.sql`
       insert into audit_log (at, actor_id, subject_id, action, allowed)
-      values (${this.clock.now()}, ${actor.id}, ${subjectId}, ${action}, true)`;
+      select ${this.clock.now()}, ${actor.id}, unnest(${subjectIds}::uuid[]), ${action}, true`;
   }
 
   teamsOf(db: Database, memberIds: string[]): Promise<CareTeam[]> {
