@@ -17,7 +17,8 @@ export class DoseEntity extends LogEntity {
 export class SymptomEntity extends LogEntity {
   @Column('date') date!: PlainDate;
   @Column('text') symptom!: string;
-  @Column('text') severity!: string;
+  @Column('text') severity!: string | null;
+  @Column('text') appetite!: string | null;
   @Column('text') note!: string | null;
 }
 
@@ -25,6 +26,7 @@ export class SymptomEntity extends LogEntity {
 export class SupplyEntity extends LogEntity {
   @Column('date') date!: PlainDate;
   @Column('text') note!: string | null;
+  @Column('boolean') solved!: boolean;
 }
 
 @Entity('reminder_logs')

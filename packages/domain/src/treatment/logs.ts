@@ -1,7 +1,10 @@
 import { z } from 'zod';
-import { Id, optional, text } from '../api/index.ts';
+import { Id, optional, requiredText, text } from '../api/index.ts';
 import { futureError, logKind } from '../logs/kind.ts';
 import { Instant, PlainDate } from '../time/index.ts';
+import { Appetite, hasSymptom, redFlagOf, Severity } from './symptoms.ts';
+
+export const TreatmentNote = text(500);
 
 /** A fact: a dose taken or skipped. Due and missed doses are derived from these. */
 export const doseLog = logKind({
@@ -10,35 +13,47 @@ export const doseLog = logKind({
     /** The version that the phone showed. The amount comes from it, never from the member. */
     prescriptionId: Id,
     dueDate: PlainDate,
-    status: z.enum(['taken', 'skipped']),
+    status: z.enum(['taken', 'skipped'], 'Choose taken or skipped.'),
     takenAt: optional(Instant),
     site: optional(text(40)),
-    reason: optional(text(500)),
+    reason: optional(TreatmentNote),
   }),
   when: ({ takenAt, dueDate }) => takenAt ?? dueDate,
   check({ status, takenAt, reason }, moment) {
-    if (status === 'skipped')
-      return reason ? undefined : { reason: 'Say why you are skipping it.' };
-    return takenAt ? futureError({ takenAt }, moment) : { takenAt: 'Say when you took it.' };
+    if (status === 'taken')
+      return takenAt ? futureError({ takenAt }, moment) : { takenAt: 'Say when you took it.' };
+    if (takenAt) return { takenAt: 'A skipped dose has no time taken.' };
+    return reason ? undefined : { reason: 'Say why you are skipping it.' };
   },
 });
 
+/** One symptom on one day. A check-in that names several saves a record for each. */
 export const symptomLog = logKind({
   name: 'Check-in',
   fields: z.object({
     date: PlainDate,
-    symptom: text(40),
-    severity: z.enum(['mild', 'moderate', 'severe']),
-    note: optional(text(500)),
+    symptom: requiredText(60, 'Name the symptom, or send "none".'),
+    severity: optional(Severity),
+    appetite: optional(Appetite),
+    note: optional(TreatmentNote),
   }),
   when: ({ date }) => date,
-  check: ({ date }, moment) => futureError({ date }, moment),
+  check({ date, symptom, severity }, moment) {
+    if (severity || !hasSymptom({ symptom }) || redFlagOf(symptom))
+      return futureError({ date }, moment);
+    return { severity: 'Choose mild, moderate or severe.' };
+  },
 });
 
 /** "I can't get my medicine" */
 export const supplyLog = logKind({
   name: 'Supply problem',
-  fields: z.object({ date: PlainDate, note: optional(text(500)) }),
+  fields: z.object({
+    date: PlainDate,
+    note: optional(TreatmentNote),
+    /** The member has since got it. */
+    solved: z.boolean().default(false),
+  }),
   when: ({ date }) => date,
   check: ({ date }, moment) => futureError({ date }, moment),
 });

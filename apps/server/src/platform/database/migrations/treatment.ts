@@ -15,10 +15,32 @@ export const treatment = migration(
     }),
     'create index on dose_logs (prescription_id);',
     logTable('symptom_logs', {
-      columns: 'date date, symptom text, severity text, note text',
-      required: 'date, symptom, severity',
+      columns: `
+        date date,
+        symptom text,
+        severity text check (severity in ('mild', 'moderate', 'severe')),
+        appetite text check (appetite in ('none', 'low', 'usual', 'high')),
+        note text`,
+      required: 'date, symptom',
     }),
-    logTable('supply_logs', { columns: 'date date, note text', required: 'date' }),
+    logTable('supply_logs', {
+      columns: 'date date, note text, solved boolean',
+      required: 'date, solved',
+    }),
+    `create table urgent_reports (
+      member_id uuid not null references users on delete cascade,
+      id text not null,
+      date date not null,
+      symptom text not null,
+      severity text,
+      primary key (member_id, id, symptom)
+    );
+    create table report_receipts (
+      member_id uuid not null references users on delete cascade,
+      report_id text not null,
+      seen_at timestamptz not null,
+      primary key (member_id, report_id)
+    );`,
     logTable('reminder_logs', {
       columns: `
         kind text check (kind in ('dose', 'water', 'weigh_in')),
