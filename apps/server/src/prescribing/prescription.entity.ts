@@ -15,6 +15,7 @@ export class PrescriptionEntity implements Prescription {
   @Column('date') startDate!: PlainDate;
   @Column('text') status!: PrescriptionStatus;
   @Column('text', { nullable: true }) reason!: string | null;
+  @Column('text', { nullable: true }) note!: string | null;
   @Column('date') effectiveOn!: PlainDate;
   @InstantColumn() effectiveAt!: Instant;
   @Column('date') firstDoseOn!: PlainDate;

@@ -12,6 +12,8 @@ const PrescriptionFields = z.object({
   startDate: PlainDate,
   status: PrescriptionStatus.default('active'),
   reason: optional(text(500)),
+  /** The doctor's words to the member. */
+  note: optional(text(500)),
 });
 
 export const PrescriptionOrder = PrescriptionFields.extend({

@@ -15,6 +15,7 @@ export const prescribing = migration(
     start_date date not null,
     status text not null check (status in ('active', 'paused', 'ended')),
     reason text,
+    note text,
     effective_on date not null,
     effective_at timestamptz not null,
     first_dose_on date not null,
