@@ -7,6 +7,10 @@ import { InstantColumn } from '../platform/database/columns.ts';
 export class MeasurementEntity extends LogEntity {
   @Column('date') date!: PlainDate;
   @Column('float8') waistCm!: number | null;
+  @Column('float8') hipCm!: number | null;
+  @Column('float8') chestCm!: number | null;
+  @Column('float8') armCm!: number | null;
+  @Column('float8') thighCm!: number | null;
 }
 
 @Entity('water_logs')
@@ -19,10 +23,15 @@ export class WaterEntity extends LogEntity {
 export class SleepEntity extends LogEntity {
   @InstantColumn() start!: Instant;
   @InstantColumn() end!: Instant;
+  @Column('int') minutes!: number;
+  @Column('text') source!: string;
 }
 
 @Entity('activity_logs')
 export class ActivityEntity extends LogEntity {
   @Column('date') date!: PlainDate;
+  @Column('text') activityType!: string;
   @Column('float8') minutes!: number;
+  @Column('int') steps!: number | null;
+  @Column('text') source!: string;
 }

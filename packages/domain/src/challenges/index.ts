@@ -1,1 +1,2 @@
-export {};
+export * from './challenge.ts';
+export * from './routes.ts';

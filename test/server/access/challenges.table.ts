@@ -1,0 +1,14 @@
+import { A_CHALLENGE, addChallenge } from '../../scenes/challenges.ts';
+import { COACHES, DOCTORS, MEMBERS } from './callers.ts';
+
+const ORGANISERS = [...DOCTORS, ...COACHES, 'admin'];
+const params = ({ clinic }) => addChallenge(clinic);
+
+export default {
+  'GET /challenges': { allow: [...MEMBERS, ...ORGANISERS] },
+  'POST /challenges': { allow: ORGANISERS, body: A_CHALLENGE },
+  'GET /challenges/:id': { allow: [...MEMBERS, ...ORGANISERS], params },
+  'DELETE /challenges/:id': { allow: ORGANISERS, params },
+  'POST /challenges/:id/join': { allow: MEMBERS, params },
+  'POST /challenges/:id/leave': { allow: MEMBERS, params },
+};
