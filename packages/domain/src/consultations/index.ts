@@ -1,1 +1,9 @@
-export {};
+export * from './bodies.ts';
+export * from './calendarFile.ts';
+export * from './consultation.ts';
+export * from './findings.ts';
+export * from './hours.ts';
+export * from './meetingLink.ts';
+export * from './moves.ts';
+export * from './routes.ts';
+export * from './zones.ts';
