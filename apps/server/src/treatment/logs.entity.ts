@@ -6,7 +6,9 @@ import { InstantColumn } from '../platform/database/columns.ts';
 @Entity('dose_logs')
 export class DoseEntity extends LogEntity {
   @Column('uuid') prescriptionId!: string;
+  @Column('float8') doseMg!: number;
   @Column('date') dueDate!: PlainDate;
+  @InstantColumn() dueAt!: Instant | null;
   @Column('text') status!: string;
   @InstantColumn() takenAt!: Instant | null;
   @Column('text') site!: string | null;

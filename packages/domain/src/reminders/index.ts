@@ -1,1 +1,2 @@
 export * from './logs.ts';
+export * from './plan.ts';

@@ -6,6 +6,7 @@ import {
   HOUR_MS,
   type Instant,
   instantAt,
+  type Moment,
   type PlainDate,
   plusMs,
 } from '../time/index.ts';
@@ -24,6 +25,11 @@ export interface DoseTime {
   timeZone: string;
 }
 
+/** A phone that has travelled follows its own zone, even before it can tell the server. */
+export function zonesOnDevice(zones: ZoneChange[], { now, timeZone }: Moment): ZoneChange[] {
+  return zones.at(-1)?.timeZone === timeZone ? zones : [...zones, { timeZone, from: now }];
+}
+
 /** Each change of dose time is a reminder record of its own, so together they are its history. */
 export function doseTimeHistory(
   reminders: readonly Log<'reminder'>[],
@@ -38,25 +44,26 @@ export function doseTimeHistory(
     timeZone: zones[0]?.timeZone ?? 'UTC',
   };
   const history = [current];
-  for (const change of sort([...times, ...zones], ({ from }) => from)) {
+  for (const change of sort([...times, ...zones.slice(1)], ({ from }) => from)) {
     current = { ...current, ...change };
     history.push(current);
   }
   return history;
 }
 
-/** A new time or zone moves a dose only while it is neither answered nor missed. */
+/** When a day's dose is due, as things stood at `asOf`. A missed dose is never moved. */
 export function dueAtOn(
   date: PlainDate,
   history: readonly DoseTime[],
   notBefore: Instant,
-  answeredAt?: Instant,
+  asOf?: Instant,
 ): Instant {
+  const known = asOf ? history.filter(({ from }) => from <= asOf) : history;
   let dueAt = '';
-  for (const { from, time, timeZone } of history.slice(
-    history.findLastIndex(entry => entry.from < date),
+  for (const { from, time, timeZone } of known.slice(
+    known.findLastIndex(entry => entry.from < date),
   )) {
-    if (dueAt && (from >= missedAt(dueAt) || (answeredAt && from > answeredAt))) break;
+    if (dueAt && from >= missedAt(dueAt)) break;
     const onTime = instantAt(date, time, timeZone);
     dueAt = onTime > notBefore ? onTime : notBefore;
   }

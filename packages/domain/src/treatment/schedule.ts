@@ -3,10 +3,11 @@ import { z } from 'zod';
 import { Id } from '../api/index.ts';
 import type { Log } from '../logs/registry.ts';
 import type { Prescription } from '../prescribing/prescription.ts';
-import { keepsDoseDay, standingVersions } from '../prescribing/versions.ts';
 import type { ZoneChange } from '../profile/index.ts';
-import { dateOfDayNumber, dayNumber, Instant, PlainDate } from '../time/index.ts';
-import { type DoseTime, doseTimeHistory, dueAtOn, missedAt } from './doseTimes.ts';
+import { Instant, PlainDate } from '../time/index.ts';
+import { doseDays, type DoseSpan } from './doseDays.ts';
+import { doseTimeHistory, dueAtOn, missedAt } from './doseTimes.ts';
+import { answeredDate } from './logs.ts';
 
 export const Dose = z.object({
   /** The id of the member's record, or `due:DATE` while there is none. */
@@ -14,6 +15,7 @@ export const Dose = z.object({
   prescriptionId: Id,
   medicine: z.string(),
   doseMg: z.number(),
+  frequencyDays: z.int(),
   dueDate: PlainDate,
   dueAt: Instant,
   status: z.enum(['due', 'taken', 'skipped', 'missed']),
@@ -23,6 +25,13 @@ export const Dose = z.object({
 });
 export type Dose = z.infer<typeof Dose>;
 
+export const DOSE_STATUS_NAMES: Record<Dose['status'], string> = {
+  due: 'Due',
+  taken: 'Taken',
+  skipped: 'Skipped',
+  missed: 'Missed',
+};
+
 /** Everything stored that doses are derived from. */
 export interface TreatmentFacts {
   versions: readonly Prescription[];
@@ -31,58 +40,13 @@ export interface TreatmentFacts {
   zones: readonly ZoneChange[];
 }
 
-interface Span {
-  /** Leaves out earlier due dates, so that the cost does not grow with the history. */
-  since: PlainDate;
-  /** How many doses that are not yet due to include. */
-  ahead: number;
-}
-
-interface Planned {
-  version: Prescription;
-  dueAt: Instant;
-  notBefore: Instant;
-}
-
-function planDoses(
-  { versions, answers }: TreatmentFacts,
-  times: DoseTime[],
-  now: Instant,
-  { since, ahead }: Span,
-): Map<PlainDate, Planned> {
-  const answered = new Set(answers.map(({ dueDate }) => dueDate));
-  const planned = new Map<PlainDate, Planned>();
-  const standing = standingVersions(versions);
-
-  standing.forEach((version, index) => {
-    const { status, effectiveAt, effectiveOn, frequencyDays } = version;
-    // A version takes over the doses still open when it starts. A pause, an end or a new dose day withdraws them.
-    for (const [date, dose] of planned) {
-      const reached = effectiveAt <= now ? missedAt(dose.dueAt) > effectiveAt : date >= effectiveOn;
-      if (!reached) continue;
-      if (status === 'active' && keepsDoseDay(dose.version, version)) dose.version = version;
-      else planned.delete(date);
-    }
-    if (status !== 'active') return;
-
-    const until = standing[index + 1]?.effectiveOn;
-    const firstDay = dayNumber(version.firstDoseOn);
-    let day =
-      firstDay +
-      Math.max(0, Math.ceil((dayNumber(since) - firstDay) / frequencyDays)) * frequencyDays;
-    for (let upcoming = 0; upcoming < ahead; day += frequencyDays) {
-      const date = dateOfDayNumber(day);
-      if (until && date > until) break;
-      const dose = planned.get(date) ?? {
-        version,
-        dueAt: dueAtOn(date, times, effectiveAt),
-        notBefore: effectiveAt,
-      };
-      planned.set(date, dose);
-      if (dose.dueAt > now && !answered.has(date)) upcoming += 1;
-    }
-  });
-  return planned;
+export function unansweredDose(
+  { id, medicine, doseMg, frequencyDays }: Prescription,
+  { dueDate, dueAt }: Pick<Dose, 'dueDate' | 'dueAt'>,
+): Dose {
+  const amount = { prescriptionId: id, medicine, doseMg, frequencyDays };
+  const noAnswer = { takenAt: null, site: null, reason: null };
+  return { id: `due:${dueDate}`, ...amount, dueDate, dueAt, status: 'due', ...noAnswer };
 }
 
 /** Taken beats skipped, and two taken for one date are both kept. */
@@ -91,59 +55,58 @@ function answersThatCount(answers: Log<'dose'>[]): Log<'dose'>[] {
   return taken.length > 0 ? taken : sort(answers, ({ editedAt }) => editedAt).slice(-1);
 }
 
-function amountOf({
-  id,
-  medicine,
-  doseMg,
-}: Prescription): Pick<Dose, 'prescriptionId' | 'medicine' | 'doseMg'> {
-  return { prescriptionId: id, medicine, doseMg };
-}
-
 /** The one source of doses, oldest first, for the phone, the reminders, the caseload and the export. */
 export function doseSchedule(
   facts: TreatmentFacts,
   now: Instant,
-  { since = '1900-01-01', ahead = 1 }: Partial<Span> = {},
+  { since = '1900-01-01', ahead = 1 }: Partial<DoseSpan> = {},
 ): Dose[] {
   const times = doseTimeHistory(facts.reminders, facts.zones);
-  const planned = planDoses(facts, times, now, { since, ahead });
+  const timeZone = facts.zones.at(-1)?.timeZone ?? 'UTC';
+  const answers = group(facts.answers, answer => answeredDate(answer, timeZone));
+  const days = doseDays(facts.versions, { now, since, ahead, times, answered: answers });
   const versions = new Map(facts.versions.map(version => [version.id, version]));
-  const answers = group(
-    facts.answers.filter(({ dueDate }) => dueDate >= since),
-    ({ dueDate }) => dueDate,
-  );
 
-  const answered = [...answers.values()].flatMap(answersThatCount).flatMap((answer): Dose[] => {
-    const { id, dueDate, status, takenAt, site, reason, editedAt } = answer;
-    const plan = planned.get(dueDate);
-    // Another phone may have answered a version that this one has yet to fetch.
-    const version = versions.get(answer.prescriptionId) ?? plan?.version;
-    if (!version) return [];
-    const dueAt = dueAtOn(dueDate, times, plan?.notBefore ?? '', takenAt ?? editedAt);
-    return [{ id, ...amountOf(version), dueDate, dueAt, status, takenAt, site, reason }];
-  });
+  const answered = [...answers]
+    .filter(([dueDate]) => dueDate >= since)
+    .flatMap(([dueDate, forDate]) =>
+      answersThatCount(forDate).flatMap((answer): Dose[] => {
+        const { id, status, takenAt, site, reason, editedAt } = answer;
+        const day = days.get(dueDate);
+        // Another phone may have answered a version that this one has yet to fetch.
+        const version =
+          versions.get(answer.prescriptionId) ?? day?.version ?? facts.versions.at(-1);
+        if (!version) return [];
+        const dueAt =
+          answer.dueAt ?? dueAtOn(dueDate, times, day?.notBefore ?? '', takenAt ?? editedAt);
+        return [
+          { ...unansweredDose(version, { dueDate, dueAt }), id, status, takenAt, site, reason },
+        ];
+      }),
+    );
 
-  const open = sort(planned, ([date]) => date)
+  const unanswered = sort(days, ([date]) => date)
     .filter(([date]) => !answers.has(date))
-    .map(([dueDate, { version, dueAt }]): Dose => {
-      const status = missedAt(dueAt) <= now ? 'missed' : 'due';
-      return {
-        id: `due:${dueDate}`,
-        ...amountOf(version),
-        dueDate,
-        dueAt,
-        status,
-        takenAt: null,
-        site: null,
-        reason: null,
-      };
+    .map(([dueDate, { version, notBefore }]): Dose => {
+      const dose = unansweredDose(version, { dueDate, dueAt: dueAtOn(dueDate, times, notBefore) });
+      return missedAt(dose.dueAt) <= now ? { ...dose, status: 'missed' } : dose;
     });
-  const fallenDue = open.filter(({ dueAt }) => dueAt <= now);
-  const upcoming = open.filter(({ dueAt }) => dueAt > now).slice(0, ahead);
+  const fallenDue = unanswered.filter(({ dueAt }) => dueAt <= now);
+  const upcoming = unanswered.filter(({ dueAt }) => dueAt > now).slice(0, ahead);
 
   return sort(
     [...answered, ...fallenDue, ...upcoming],
     ({ dueDate, takenAt }) => dueDate + (takenAt ?? ''),
+  );
+}
+
+export type TakenDose = Dose & { takenAt: Instant };
+
+/** In the order that they were taken, which a late dose makes differ from the order due. */
+export function takenDoses(doses: readonly Dose[]): TakenDose[] {
+  return sort(
+    doses.filter((dose): dose is TakenDose => dose.status === 'taken'),
+    ({ takenAt }) => takenAt,
   );
 }
 

@@ -6,12 +6,14 @@ export const treatment = migration(
     logTable('dose_logs', {
       columns: `
         prescription_id uuid references prescriptions on delete cascade,
+        dose_mg float8,
         due_date date,
+        due_at timestamptz,
         status text check (status in ('taken', 'skipped')),
         taken_at timestamptz,
         site text,
         reason text`,
-      required: 'prescription_id, due_date, status',
+      required: 'prescription_id, dose_mg, due_date, status',
     }),
     'create index on dose_logs (prescription_id);',
     logTable('symptom_logs', {
