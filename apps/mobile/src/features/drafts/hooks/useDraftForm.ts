@@ -12,7 +12,11 @@ export function useDraftForm<Typed extends DraftValues, Valid>(
   initial: NoInfer<Typed>,
   onValid: (valid: Valid) => unknown,
 ): SchemaForm<Typed> {
-  const form = useSchemaForm(schema, { ...initial, ...draft.values } as DefaultValues<Typed>, onValid);
+  const form = useSchemaForm(
+    schema,
+    { ...initial, ...draft.values } as DefaultValues<Typed>,
+    onValid,
+  );
   const typed = JSON.stringify(form.values);
   const kept = useRef(typed);
   useEffect(() => {

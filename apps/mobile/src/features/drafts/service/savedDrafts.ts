@@ -17,7 +17,9 @@ export function noteSaved(session: Session, { memberId, key, values }: UnsavedDr
     savedDraftsQuery(session, memberId).queryKey,
     list =>
       list &&
-      wholeList(list.items.filter(draft => draft.key !== key).concat(values ? { key, values } : [])),
+      wholeList(
+        list.items.filter(draft => draft.key !== key).concat(values ? { key, values } : []),
+      ),
   );
 }
 

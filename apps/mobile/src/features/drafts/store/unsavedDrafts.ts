@@ -65,7 +65,8 @@ export class UnsavedDrafts {
     }
     const latest = this.find(draft);
     // An answer settles only the text that was sent, not what has been typed since.
-    if (latest === draft) this.replace(draft, outcome.failed ? { ...draft, ...outcome } : undefined);
+    if (latest === draft)
+      this.replace(draft, outcome.failed ? { ...draft, ...outcome } : undefined);
     else if (latest) this.replace(latest, { ...latest, failed: outcome.failed });
   }
 
