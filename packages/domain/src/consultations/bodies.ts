@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { Id, optional, requiredText, text } from '../api/index.ts';
-import { Instant } from '../time/index.ts';
+import { DAY_MS, Instant, msBetween } from '../time/index.ts';
 import { VisitMode, VisitOutcome, VisitTopic } from './consultation.ts';
 import { SlotMinutes } from './hours.ts';
 
@@ -17,6 +17,11 @@ export const SlotOffer = OfferedTime.extend({
   userId: optional(Id),
 });
 export type SlotOffer = z.infer<typeof SlotOffer>;
+
+export function slotStartError(slotStart: Instant, now: Instant): string | undefined {
+  if (slotStart <= now) return 'Choose a time that is still to come.';
+  return msBetween(now, slotStart) > 366 * DAY_MS ? 'Choose a time within a year.' : undefined;
+}
 
 export const VisitReason = text(1000);
 
