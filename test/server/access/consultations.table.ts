@@ -1,10 +1,4 @@
-import {
-  A_LINK,
-  aConsultation,
-  aFreeTime,
-  move,
-  SOME_HOURS,
-} from '../../scenes/consultations.ts';
+import { A_LINK, aConsultation, aFreeTime, move, SOME_HOURS } from '../../scenes/consultations.ts';
 import { DOCTORS, MEMBERS } from './callers.ts';
 
 const OWNER_AND_DOCTOR = ['owner', 'doctor'];

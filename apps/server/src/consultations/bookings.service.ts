@@ -73,7 +73,8 @@ export class BookingsService {
 
   /** Ends the booking that a request reschedules, unless that has been cancelled or held meanwhile. */
   private async replaceEarlier(tx: Database, { id, replacesId }: Booking): Promise<boolean> {
-    const earlier = replacesId && (await tx.manager.findOneBy(ConsultationEntity, { id: replacesId }));
+    const earlier =
+      replacesId && (await tx.manager.findOneBy(ConsultationEntity, { id: replacesId }));
     if (!earlier || !canMoveVisit(earlier, 'cancel', 'clinic', this.clock.now())) return false;
     await this.diary.lock(tx, earlier.doctorId);
     await this.moves.apply(tx, earlier, 'cancel', 'clinic', { cancelCause: 'rescheduled' });

@@ -34,7 +34,9 @@ export class ConsultationsController {
 
   @Serves(routes.ofMember)
   @Access('member', 'doctor')
-  async ofMember(@Input() { params }: Received<typeof routes.ofMember>): Promise<List<Consultation>> {
+  async ofMember(
+    @Input() { params }: Received<typeof routes.ofMember>,
+  ): Promise<List<Consultation>> {
     return wholeList(await this.reader.ofMember(params.id));
   }
 

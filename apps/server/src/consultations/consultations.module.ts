@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 import { TypeOrmModule } from '@nestjs/typeorm';
+import { DraftsModule } from '../drafts/drafts.module.ts';
 import { BookingMail } from './bookingMail.ts';
 import { BookingsService } from './bookings.service.ts';
 import { ConsultationEntity, NoteAdditionEntity } from './consultation.entity.ts';
@@ -17,6 +18,7 @@ import { RequestsService } from './requests.service.ts';
 @Module({
   imports: [
     TypeOrmModule.forFeature([ConsultationEntity, NoteAdditionEntity, HoursEntity, LastLinkEntity]),
+    DraftsModule,
   ],
   controllers: [ConsultationsController, HoursController],
   providers: [

@@ -45,7 +45,13 @@ export class Moves {
         throw Problem.conflict('slot_taken', 'This slot has just changed. Look at it again.');
       const isOpen = before.status === 'offered';
       // A slot that is withdrawn from one member leaves nothing in their record.
-      await this.apply(tx, before, action, actor.role, isOpen ? { ...fields, userId: null } : fields);
+      await this.apply(
+        tx,
+        before,
+        action,
+        actor.role,
+        isOpen ? { ...fields, userId: null } : fields,
+      );
       if (!isOpen) await then(tx, before as Booking);
       return this.reader.detail(tx, actor, id);
     });

@@ -1,5 +1,11 @@
 import { Injectable } from '@nestjs/common';
-import type { ConsultationDetail, NoteAddition, VisitNote } from '@stepwell/domain';
+import {
+  type ConsultationDetail,
+  type NoteAddition,
+  type VisitNote,
+  visitNoteKey,
+} from '@stepwell/domain';
+import { DraftsService } from '../drafts/drafts.service.ts';
 import type { Actor } from '../platform/access/actor.ts';
 import { Clock } from '../platform/ports.ts';
 import { NoteAdditionEntity } from './consultation.entity.ts';
@@ -10,6 +16,7 @@ export class NotesService {
   constructor(
     private readonly clock: Clock,
     private readonly moves: Moves,
+    private readonly drafts: DraftsService,
   ) {}
 
   sign(doctor: Actor, id: string, note: VisitNote): Promise<ConsultationDetail> {
@@ -19,7 +26,9 @@ export class NotesService {
       notes: note.notes || null,
       summary: note.summary || null,
     };
-    return this.moves.make(doctor, id, 'sign', fields, () => Promise.resolve());
+    return this.moves.make(doctor, id, 'sign', fields, (tx, { userId }) =>
+      this.drafts.drop({ authorId: doctor.id, memberId: userId, key: visitNoteKey(id) }, tx),
+    );
   }
 
   add(doctor: Actor, id: string, text: string): Promise<ConsultationDetail> {

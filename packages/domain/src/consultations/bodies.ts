@@ -54,6 +54,11 @@ export const VisitNote = z.object({
 });
 export type VisitNote = z.infer<typeof VisitNote>;
 
+/** Names the draft of a visit's note. */
+export function visitNoteKey(consultationId: string): string {
+  return `visit-note:${consultationId}`;
+}
+
 export const SignedVisitNote = VisitNote.refine(
   ({ outcome, notes }) => outcome === 'not_attended' || notes !== '',
   { path: ['notes'], error: 'Write the note before you sign it.' },
