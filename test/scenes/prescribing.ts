@@ -19,3 +19,11 @@ export async function prescribe(clinic, member, order = {}, doctor = clinic.doct
     },
   });
 }
+
+/** Answers the medical history, with nothing to report unless `answers` says so. */
+export function answerHistory(member, answers = {}) {
+  return member.api(prescribingRoutes.answerHistory, {
+    params: { id: member.id },
+    body: { applies: [], phone: '+44 7700 900123', ...answers },
+  });
+}

@@ -2,6 +2,7 @@ import { OWNER_AND_CARE_TEAM } from './callers.ts';
 
 export default {
   'GET /members/:id/prescriptions': { allow: OWNER_AND_CARE_TEAM },
+  'GET /members/:id/prescriptions/annotated': { allow: ['doctor'] },
   'POST /members/:id/prescriptions': {
     allow: ['doctor'],
     body: {
@@ -12,4 +13,6 @@ export default {
       basedOn: 0,
     },
   },
+  'GET /members/:id/history': { allow: ['owner', 'doctor'] },
+  'PUT /members/:id/history': { allow: ['owner'], body: { applies: [], phone: '+44 7700 900123' } },
 };

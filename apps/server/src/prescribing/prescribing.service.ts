@@ -1,19 +1,21 @@
+import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import {
+  acceptOrder,
+  type AnnotatedPrescription,
   momentIn,
-  type Prescription,
   type PrescriptionOrder,
-  Problem,
-  timingOf,
 } from '@stepwell/domain';
 import type { Actor } from '../platform/access/actor.ts';
 import { Assessments } from '../platform/assessments.ts';
 import { Database } from '../platform/database/database.ts';
 import { Clock } from '../platform/ports.ts';
-import { Changes } from '../platform/realtime/changes.ts';
 import { ProfileService } from '../profile/profile.service.ts';
 import { TreatmentService } from '../treatment/treatment.service.ts';
+import { HistoryService } from './history.service.ts';
+import { PrescriberNotesEntity } from './prescriberNotes.entity.ts';
 import { PrescriptionEntity } from './prescription.entity.ts';
+import { PrescriptionNews } from './prescriptionNews.ts';
 
 @Injectable()
 export class PrescribingService {
@@ -22,32 +24,44 @@ export class PrescribingService {
     private readonly clock: Clock,
     private readonly profiles: ProfileService,
     private readonly treatment: TreatmentService,
+    private readonly history: HistoryService,
     private readonly assessments: Assessments,
-    private readonly changes: Changes,
+    private readonly news: PrescriptionNews,
   ) {}
 
-  prescribe(doctor: Actor, memberId: string, order: PrescriptionOrder): Promise<Prescription> {
+  async annotated(userId: string, db = this.db): Promise<AnnotatedPrescription[]> {
+    const rows = await db.manager.find(PrescriberNotesEntity, {
+      where: { userId },
+      relations: { prescription: true },
+      order: { prescription: { version: 'ASC' } },
+    });
+    return rows.map(({ prescription, ...notes }) => ({ ...notes, ...prescription }));
+  }
+
+  prescribe(
+    doctor: Actor,
+    memberId: string,
+    order: PrescriptionOrder,
+  ): Promise<AnnotatedPrescription> {
     return this.db.transaction(async tx => {
       await this.assessments.request(tx, memberId);
-      const versions = await this.treatment.versions(memberId, tx);
-      if (order.basedOn !== versions.length) {
-        throw Problem.conflict(
-          'stale_version',
-          'This prescription has been changed since you opened it.',
-        );
-      }
-      const { timeZone } = await this.profiles.get(memberId, tx);
-      const moment = momentIn(this.clock.now(), timeZone);
-      this.changes.inRecord(tx, 'treatment', memberId);
-      return tx.manager.save(PrescriptionEntity, {
-        ...order,
-        ...timingOf(order, versions, moment),
+      const profile = await this.profiles.get(memberId, tx);
+      const facts = {
+        ...(await this.treatment.facts(profile, tx)),
+        versions: await this.annotated(memberId, tx),
+        history: (await this.history.versions(memberId, tx)).at(-1),
+      };
+      const version = {
+        ...acceptOrder(order, facts, momentIn(this.clock.now(), profile.timeZone)),
+        id: randomUUID(),
         userId: memberId,
-        version: versions.length + 1,
         doctorId: doctor.id,
         doctorName: doctor.displayName,
-        createdAt: moment.now,
-      });
+      };
+      await tx.manager.insert(PrescriptionEntity, version);
+      await tx.manager.insert(PrescriberNotesEntity, { ...version, prescriptionId: version.id });
+      await this.news.announce(tx, facts.versions, version);
+      return version;
     });
   }
 }

@@ -1,10 +1,10 @@
 import type { Instant, PlainDate, Prescription, PrescriptionStatus } from '@stepwell/domain';
-import { Column, Entity, PrimaryGeneratedColumn } from 'typeorm';
+import { Column, Entity, PrimaryColumn } from 'typeorm';
 import { InstantColumn } from '../platform/database/columns.ts';
 
 @Entity('prescriptions')
 export class PrescriptionEntity implements Prescription {
-  @PrimaryGeneratedColumn('uuid') id!: string;
+  @PrimaryColumn('uuid') id!: string;
   @Column('uuid', { name: 'member_id' }) userId!: string;
   @Column('int') version!: number;
   @Column('uuid') doctorId!: string;

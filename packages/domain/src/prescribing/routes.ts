@@ -1,5 +1,6 @@
 import { IdParams, listOf, type Route } from '../api/index.ts';
-import { Prescription, PrescriptionOrder } from './prescription.ts';
+import { HistoryAnswers, MedicalHistory } from './history.ts';
+import { AnnotatedPrescription, Prescription, PrescriptionOrder } from './prescription.ts';
 
 export const prescribingRoutes = {
   list: {
@@ -10,6 +11,14 @@ export const prescribingRoutes = {
     params: IdParams,
     reply: listOf(Prescription),
   },
+  annotated: {
+    method: 'GET',
+    path: '/members/:id/prescriptions/annotated',
+    summary: 'The same versions for the doctor, with planned steps, warnings and override reasons',
+    topic: 'treatment',
+    params: IdParams,
+    reply: listOf(AnnotatedPrescription),
+  },
   prescribe: {
     method: 'POST',
     path: '/members/:id/prescriptions',
@@ -17,6 +26,23 @@ export const prescribingRoutes = {
     topic: 'treatment',
     params: IdParams,
     body: PrescriptionOrder,
-    reply: Prescription,
+    reply: AnnotatedPrescription,
+  },
+  history: {
+    method: 'GET',
+    path: '/members/:id/history',
+    summary: 'Every version of a member’s medical history, oldest first',
+    topic: 'history',
+    params: IdParams,
+    reply: listOf(MedicalHistory),
+  },
+  answerHistory: {
+    method: 'PUT',
+    path: '/members/:id/history',
+    summary: 'Answer or update one’s own medical history',
+    topic: 'history',
+    params: IdParams,
+    body: HistoryAnswers,
+    reply: MedicalHistory,
   },
 } satisfies Record<string, Route>;

@@ -11,17 +11,19 @@ import type { Prescription, PrescriptionOrder } from './prescription.ts';
 // Every list of versions here runs oldest first.
 
 /** Leaves out the versions that a later one replaced before they had started. */
-export function standingVersions(versions: readonly Prescription[]): Prescription[] {
+export function standingVersions<Version extends Prescription>(
+  versions: readonly Version[],
+): Version[] {
   return versions.filter(
     ({ effectiveAt }, index) => effectiveAt <= (versions[index + 1]?.createdAt ?? effectiveAt),
   );
 }
 
 /** The version in force at a moment, whatever its status. */
-export function prescriptionAt(
-  versions: readonly Prescription[],
+export function prescriptionAt<Version extends Prescription>(
+  versions: readonly Version[],
   instant: Instant,
-): Prescription | undefined {
+): Version | undefined {
   return standingVersions(versions).findLast(({ effectiveAt }) => effectiveAt <= instant);
 }
 

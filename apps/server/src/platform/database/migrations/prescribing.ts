@@ -23,5 +23,30 @@ export const prescribing = migration(
     unique (member_id, version)
   );
   create trigger versions_never_change before update on prescriptions
-    execute function refuse_change();`,
+    execute function refuse_change();
+
+  create table prescriber_notes (
+    prescription_id uuid primary key references prescriptions on delete cascade,
+    member_id uuid not null references users on delete cascade,
+    planned_steps jsonb not null,
+    review_on date,
+    warnings jsonb not null,
+    override_reason text
+  );
+  create index on prescriber_notes (member_id);
+  create trigger versions_never_change before update on prescriber_notes
+    execute function refuse_change();
+
+  create table medical_histories (
+    member_id uuid not null references users on delete cascade,
+    version int not null,
+    applies text[] not null,
+    conditions text not null,
+    medicines text not null,
+    allergies text not null,
+    phone text not null,
+    outside_glp1 jsonb,
+    created_at timestamptz not null,
+    primary key (member_id, version)
+  );`,
 );

@@ -1,0 +1,137 @@
+import { max } from 'd3-array';
+import { countOf } from '../numbers/index.ts';
+import { DAY_MS, msBetween } from '../time/index.ts';
+import { isSameProduct, type Product } from './formulary.ts';
+import { historyPartText } from './history.ts';
+import { intervalText, type OrderWarning } from './prescription.ts';
+import type { ProposedOrder } from './proposal.ts';
+import { SCREENING, type ScreeningKey } from './screening.ts';
+
+/** Gives the warning's words, or nothing if all is well. */
+type LabelRule = (order: ProposedOrder, product: Product) => string | false | undefined;
+
+const maximumOf = ({ stepsMg }: Product): number => Math.max(...stepsMg);
+
+/** The amount that the member was last on, of this product, here or elsewhere. */
+function lastAmountMg({ facts, before, after }: ProposedOrder): number | undefined {
+  const last = before ?? facts.history?.outsideGlp1;
+  return last && isSameProduct(last, after) ? last.doseMg : undefined;
+}
+
+const LABEL_RULES: Record<string, LabelRule> = {
+  above_maximum: ({ after }, product) =>
+    after.doseMg > maximumOf(product) &&
+    `${after.doseMg} mg is above the maximum of ${maximumOf(product)} mg for ${product.name}.`,
+
+  off_label_amount: ({ after }, product) =>
+    after.doseMg < maximumOf(product) &&
+    !product.stepsMg.includes(after.doseMg) &&
+    `${after.doseMg} mg is not a label step of ${product.name}.`,
+
+  off_label_interval: ({ after }, { name, frequencyDays }) =>
+    after.frequencyDays !== frequencyDays &&
+    `The label gives ${name} ${intervalText(frequencyDays)}, not ${intervalText(after.frequencyDays)}.`,
+
+  skipped_step(order, { stepsMg }) {
+    const { doseMg } = order.after;
+    const skipped = stepsMg.filter(mg => mg > (lastAmountMg(order) ?? 0) && mg < doseMg);
+    return (
+      skipped.length > 0 &&
+      `${doseMg} mg skips ${countOf(skipped.length, 'label step')}: ${skipped.join(', ')} mg.`
+    );
+  },
+
+  early_increase({ before, after, earlierDoses }, { daysOnStep }) {
+    if (!before || !isSameProduct(before, after) || after.doseMg <= before.doseMg) return undefined;
+    const lastOfOtherStep = earlierDoses.findLastIndex(({ doseMg }) => doseMg !== before.doseMg);
+    const days = earlierDoses.slice(lastOfOtherStep + 1).length * before.frequencyDays;
+    return (
+      days < daysOnStep &&
+      `Early increase: ${countOf(days, 'day')} on ${before.doseMg} mg, where the label asks for ${daysOnStep}.`
+    );
+  },
+
+  after_break({ facts, after, change, firstDose }, { stepsMg }) {
+    const lastTakenAt = max(facts.answers, ({ takenAt }) => takenAt ?? undefined);
+    const isLower = change === 'step_down' || after.doseMg <= Math.min(...stepsMg);
+    if (!lastTakenAt || !firstDose || isLower) return undefined;
+    const days = Math.round(msBetween(lastTakenAt, firstDose.dueAt) / DAY_MS);
+    const dosesLeftOut = Math.round(days / after.frequencyDays) - 1;
+    return (
+      dosesLeftOut >= (after.frequencyDays === 1 ? 3 : 2) &&
+      `The first dose comes ${days} days after the last one taken. After such a break, some labels restart lower.`
+    );
+  },
+};
+
+function labelWarnings(order: ProposedOrder): OrderWarning[] {
+  return Object.entries(LABEL_RULES).flatMap(([kind, rule]) => {
+    const text = order.product && rule(order, order.product);
+    return text ? { kind, text, needsOverride: kind === 'above_maximum' } : [];
+  });
+}
+
+const AFFECT_THE_PILL = ['tirzepatide', 'orforglipron'];
+
+function bearsOn({ product, change }: ProposedOrder, key: ScreeningKey): boolean {
+  if (key !== 'oral_contraceptive') return true;
+  const startsOrRises = ['start', 'restart', 'switch', 'step_up'].includes(change);
+  return startsOrRises && (!product || AFFECT_THE_PILL.includes(product.ingredient));
+}
+
+function historyWarnings(order: ProposedOrder): OrderWarning[] {
+  const { history } = order.facts;
+  if (!history)
+    return [
+      {
+        kind: 'no_history',
+        text: 'The medical history is unanswered, so nothing has been screened.',
+        needsOverride: false,
+      },
+    ];
+
+  const warnings: OrderWarning[] = history.applies
+    .filter(key => bearsOn(order, key))
+    .map(kind => {
+      const { name, concern, contraindicates = false } = SCREENING[kind];
+      return { kind, text: `${name}. ${concern}`, needsOverride: contraindicates };
+    });
+  if (history.outsideGlp1)
+    warnings.push({
+      kind: 'outside_glp1',
+      text: `Reports ${historyPartText(history, 'outsideGlp1')}, from elsewhere. Labels rule out a second GLP-1 medicine.`,
+      needsOverride: false,
+    });
+  return warnings;
+}
+
+/** The gravest come first. Pausing and ending raise none. */
+export function orderWarnings(order: ProposedOrder): OrderWarning[] {
+  if (order.after.status !== 'active') return [];
+  const warnings = [...historyWarnings(order), ...labelWarnings(order)];
+  return [true, false].flatMap(grave =>
+    warnings.filter(({ needsOverride }) => needsOverride === grave),
+  );
+}
+
+/** Standing conditions, which do not change from one step to the next. */
+const TICKED_ONCE = [
+  'pancreatitis',
+  'gallbladder',
+  'gut_disease',
+  'kidney_disease',
+  'insulin',
+  'retinopathy',
+  'eating_disorder',
+  'low_mood',
+  'outside_glp1',
+];
+
+/** The warnings whose tick carries over from a version, so that the new ones stand out. */
+export function standingWarnings({
+  warnings,
+}: {
+  warnings: (OrderWarning & { ticked: boolean })[];
+}): OrderWarning[] {
+  return warnings.filter(({ kind, ticked }) => ticked && TICKED_ONCE.includes(kind));
+}
