@@ -1,0 +1,4 @@
+<resources>
+    <color name="page">#0B0F18</color>
+    <color name="accent">#4DB8FF</color>
+</resources>
