@@ -18,8 +18,6 @@ import { OwnerStorage } from './ownerStorage.ts';
 import { present } from './present.ts';
 import { MemberData } from './sync/memberData.ts';
 
-const SYNCED_TOPICS = ['logs', 'profile', EVERY_TOPIC];
-
 interface SessionParts {
   account: Account;
   token: string;
@@ -81,7 +79,8 @@ export class Session {
 
   private catchUp(topic: string): void {
     void this.refetch(topic);
-    if (SYNCED_TOPICS.includes(topic)) void this.member?.sync.catchUp();
+    if (topic === 'logs') void this.member?.sync.syncLogs();
+    if (topic === 'profile' || topic === EVERY_TOPIC) void this.member?.sync.catchUp();
   }
 
   private watched(transport: Transport, onRefused: SessionParts['onRefused']): Transport {

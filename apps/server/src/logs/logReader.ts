@@ -8,6 +8,7 @@ import {
   type logRoutes,
   type LogType,
   type Reply,
+  trimmedIfDeleted,
 } from '@stepwell/domain';
 import { Database } from '../platform/database/database.ts';
 import { Clock } from '../platform/ports.ts';
@@ -86,7 +87,7 @@ export class LogReader {
           await this.db.query(this.statements.of[type].byRevision, [memberId, since, revision]),
         );
     }
-    const items = changes.flatMap(({ type }) => byType.get(type)?.shift() ?? []);
+    const items = changes.flatMap(({ type }) => byType.get(type)?.shift() ?? []).map(trimmedIfDeleted);
     return { items, revision, more: changes.length === LOG_PAGE_SIZE, epoch };
   }
 

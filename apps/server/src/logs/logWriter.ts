@@ -10,6 +10,7 @@ import {
   momentIn,
   parseOrRefuse,
   Problem,
+  trimmedIfDeleted,
 } from '@stepwell/domain';
 import type { Actor } from '../platform/access/actor.ts';
 import { Database } from '../platform/database/database.ts';
@@ -101,7 +102,7 @@ export class LogWriter {
     const { db, memberId, moment, type } = write;
     const winners = new Map<string, LogRecord>();
     for (const round of inRounds(records)) {
-      for (const written of await this.upsert(write, round)) winners.set(written.id, written);
+      for (const written of await this.upsert(write, round)) winners.set(written.id, trimmedIfDeleted(written));
     }
     if (records.some(({ deleted }) => deleted))
       await db.query(this.statements.recountLastLogDate, [memberId, moment.today]);
@@ -113,7 +114,7 @@ export class LogWriter {
         memberId,
         lost,
       ]))
-        winners.set(kept.id, kept);
+        winners.set(kept.id, trimmedIfDeleted(kept));
     }
     return winners;
   }

@@ -22,10 +22,16 @@ export function dateOfLog(record: LogRecord, timeZone: string): PlainDate | unde
   return when?.includes('T') ? dateIn(when, timeZone) : when;
 }
 
+/** A tombstone travels without its type's fields. */
+export function trimmedIfDeleted(record: LogRecord): LogRecord {
+  const { type, id, editedAt, deleted } = record;
+  return deleted ? { type, id, editedAt, deleted } : record;
+}
+
 /** Holds a change to its type's rules, on the phone and again on the server. */
 export function checkChange(change: LogRecord, moment: Moment): LogRecord {
   const { type, id, editedAt, deleted } = change;
-  if (deleted) return { type, id, editedAt, deleted };
+  if (deleted) return trimmedIfDeleted(change);
   const kind = kindOf(type);
   const record = { type, id, editedAt, deleted, ...parseOrRefuse(kind.fields, change) };
   const errors = kind.check?.(record, moment);

@@ -28,10 +28,10 @@ export function weightAtPercentLost(startKg: number, percent: number): number {
   return (toGrams(startKg) * (100 - percent)) / 100_000;
 }
 
-// Whole grams: in floating-point kilograms, 82 down to 77.9 falls just short of 5 %. The line is
-// rounded up, because 200 lb down to 190 lb can miss it by the gram lost in converting.
+// Whole grams: in floating-point kilograms, 82 down to 77.9 falls just short of 5 %. One gram is
+// allowed, because an exact 5 % in pounds can miss the line by that much once converted.
 function hasLost(percent: number, startKg: number, weightKg: number): boolean {
-  return toGrams(weightKg) <= Math.ceil((toGrams(startKg) * (100 - percent)) / 100);
+  return (toGrams(weightKg) - 1) * 100 < toGrams(startKg) * (100 - percent);
 }
 
 /**

@@ -15,9 +15,8 @@ export class MemberData {
     api: Api,
     present: () => Moment,
   ) {
-    const send = (): void => void this.sync.catchUp();
-    this.logs = new LogStore(storage, present, send);
-    this.profile = new ProfileStore(storage, api, present, send);
+    this.logs = new LogStore(storage, present, () => void this.sync.syncLogs());
+    this.profile = new ProfileStore(storage, api, present, () => void this.sync.catchUp());
     this.sync = new SyncEngine(storage.cache, api, this.logs, this.profile);
   }
 

@@ -15,11 +15,12 @@ interface Cursor {
   complete?: boolean;
 }
 
-/** Sends what is unsent, in order, and then fetches what is new. It never gives up on a record. */
+/** Fetches what is new, and sends what is unsent in order. It never gives up on a record. */
 export class SyncEngine {
   readonly state = createStore(() => ({ failures: 0, hasHistory: false }));
   private running?: Promise<void>;
   private wanted = false;
+  private wasAway = true;
   private stopped = false;
   private retry?: ReturnType<typeof setTimeout>;
 
@@ -34,6 +35,12 @@ export class SyncEngine {
 
   /** Resolves once everything has been tried, and never rejects: a failure is retried with backoff. */
   catchUp(): Promise<void> {
+    this.wasAway = true;
+    return this.syncLogs();
+  }
+
+  /** The short round, for when only logs can have changed. */
+  syncLogs(): Promise<void> {
     this.wanted = true;
     return (this.running ??= this.run());
   }
@@ -50,8 +57,7 @@ export class SyncEngine {
       await Promise.resolve();
       while (this.wanted && !this.stopped) {
         this.wanted = false;
-        // The profile goes first, because the server judges "today" by its time zone.
-        await this.profile.sync();
+        if (this.wasAway) await this.getBearings();
         await this.push();
         await this.pull();
       }
@@ -60,6 +66,14 @@ export class SyncEngine {
       this.retryLater();
     }
     this.running = undefined;
+  }
+
+  private async getBearings(): Promise<void> {
+    this.wasAway = false;
+    // The profile goes first, because the server judges "today" by its time zone.
+    await this.profile.sync();
+    // A push would raise a restored server's revision, and hide that it had gone back.
+    if (this.logs.unsent().length > 0) await this.pull();
   }
 
   private async push(): Promise<void> {
@@ -93,6 +107,7 @@ export class SyncEngine {
   }
 
   private retryLater(): void {
+    this.wasAway = true;
     const { failures } = this.state.getState();
     this.state.setState({ failures: failures + 1 });
     // Jitter keeps a clinic's phones from all returning at once after an outage.

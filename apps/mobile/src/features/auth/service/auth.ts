@@ -2,6 +2,7 @@ import { type Account, type Api, authRoutes, createApi } from '@stepwell/domain'
 import { createStore } from 'zustand/vanilla';
 import type { Ports } from '../../../config/portTypes.ts';
 import type { Feature } from '../../../navigation/index.ts';
+import { forgetAddress } from '../../../services/device/address';
 import type { KeyValueStore } from '../../../services/device/vault.types.ts';
 import { httpTransport } from '../../../services/http.ts';
 import { lastAccount, OwnerStorage, rememberAccount } from '../../../services/ownerStorage.ts';
@@ -96,6 +97,7 @@ export class Auth {
   private async forget({ userId }: Account): Promise<void> {
     new OwnerStorage(this.store, userId).cache.wipe();
     rememberAccount(this.store, undefined);
+    forgetAddress();
     await Promise.allSettled(this.features.flatMap(feature => feature.onLeave?.(this.ports) ?? []));
   }
 }
