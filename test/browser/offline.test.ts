@@ -7,7 +7,10 @@ import { logWeight } from './steps/weight.ts';
 const clinic = await startBrowserClinic();
 
 async function weightsOf(member) {
-  const { items } = await member.api(logRoutes.ofMember, { params: { id: member.id, type: 'weight' }, query: {} });
+  const { items } = await member.api(logRoutes.ofMember, {
+    params: { id: member.id, type: 'weight' },
+    query: {},
+  });
   return items.map(({ weightKg }) => weightKg);
 }
 
@@ -36,7 +39,10 @@ it('stays signed in on local data while the server is unreachable, and offers a 
   const member = await clinic.addMember();
   const app = await clinic.open(member);
   await app.tab('Progress').click();
-  await app.page.route(({ pathname }) => !pathname.startsWith('/app'), route => route.abort());
+  await app.page.route(
+    ({ pathname }) => !pathname.startsWith('/app'),
+    route => route.abort(),
+  );
   await app.page.routeWebSocket(/./, socket => socket.close());
   await logWeight(app, '99.4', '2027-01-06');
   await app.row('Yesterday', '99.4 kg').waitFor();
@@ -53,7 +59,8 @@ it('stays signed in on local data while the server is unreachable, and offers a 
 
 it('returns to Sign-in on a 401, and then sends what was pending', async () => {
   const { member, app } = await withPendingWeight();
-  await clinic.db.sql`update sessions set expires_at = '2027-01-01' where user_id = ${member.id} and token_hash <> encode(sha256(${await member.token()}), 'hex')`;
+  await clinic.db
+    .sql`update sessions set expires_at = '2027-01-01' where user_id = ${member.id} and token_hash <> encode(sha256(${await member.token()}), 'hex')`;
   await app.setOffline(false);
   await expect(app.text('Your sign-in has expired.')).toBeVisible();
 
@@ -93,6 +100,9 @@ it('leaves nothing in the browser but pending records once its tab is closed', a
   await tab.goto(clinic.url);
 
   await expect(appIn(tab).button('Send me a code')).toBeVisible();
-  const kept = await tab.evaluate(() => [...Object.values(localStorage), ...Object.values(sessionStorage)]);
+  const kept = await tab.evaluate(() => [
+    ...Object.values(localStorage),
+    ...Object.values(sessionStorage),
+  ]);
   expect(kept.map(value => JSON.parse(value).weightKg)).toEqual([99.4]);
 });

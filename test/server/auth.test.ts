@@ -22,7 +22,10 @@ describe('a sign-in code', () => {
     const first = await signIn('noor.vale@example.com');
     expect(first.role).toBe('member');
     expect(await signIn(' Noor.Vale@Example.com ')).toMatchObject({ userId: first.userId });
-    expect(await signIn(clinic.doctor.email)).toMatchObject({ role: 'doctor', userId: clinic.doctor.id });
+    expect(await signIn(clinic.doctor.email)).toMatchObject({
+      role: 'doctor',
+      userId: clinic.doctor.id,
+    });
   });
 
   it('works once, even when it is sent several times at once', async () => {
@@ -45,8 +48,11 @@ describe('a sign-in code', () => {
     const email = anAddress();
     for (let round = 1; round <= 4; round++) {
       const code = await request(email);
-      for (let attempt = 0; attempt < 5; attempt++) await expect(verify(email, otherThan(code))).rejects.toMatchObject({ code: 'wrong_code' });
-      await expect(verify(email, code)).rejects.toMatchObject({ code: round < 4 ? 'code_expired' : 'too_many_tries' });
+      for (let attempt = 0; attempt < 5; attempt++)
+        await expect(verify(email, otherThan(code))).rejects.toMatchObject({ code: 'wrong_code' });
+      await expect(verify(email, code)).rejects.toMatchObject({
+        code: round < 4 ? 'code_expired' : 'too_many_tries',
+      });
     }
     await expect(signIn(email)).rejects.toMatchObject({ status: 429 });
     clinic.clock.advance(DAY_MS);
@@ -78,7 +84,10 @@ describe('a token', () => {
     expect(JSON.stringify(await clinic.db.sql`select * from sessions`)).not.toContain(token);
   });
 
-  it.each([['member', 90 * DAY_MS], ['coach', 12 * HOUR_MS]])('of a %s lasts from its last use', async (role, lifeMs) => {
+  it.each([
+    ['member', 90 * DAY_MS],
+    ['coach', 12 * HOUR_MS],
+  ])('of a %s lasts from its last use', async (role, lifeMs) => {
     const { token } = await signIn((await clinic.addUser({ role })).email);
     for (let round = 0; round < 2; round++) {
       clinic.clock.advance(lifeMs - HOUR_MS);
@@ -94,7 +103,10 @@ describe('a token', () => {
   it('is revoked by signing out, which closes its socket and no other', async () => {
     const email = anAddress();
     const [here, there] = [await signIn(email), await signIn(email)];
-    const sockets = [await connectSocket(clinic.url, here.token), await connectSocket(clinic.url, there.token)];
+    const sockets = [
+      await connectSocket(clinic.url, here.token),
+      await connectSocket(clinic.url, there.token),
+    ];
     await createApi(clinic.transport, here.token)(authRoutes.signOut);
 
     await expect.poll(() => sockets.map(({ connected }) => connected)).toEqual([false, true]);

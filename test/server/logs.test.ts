@@ -11,8 +11,10 @@ beforeEach(async () => {
 
 const DAY = '2027-01-05';
 const at = time => `2027-01-07T${time}:00.000Z`;
-const weigh = (weightKg, editedAt, date = DAY) => member.log('weight', date, { date, weightKg, editedAt });
-const remove = editedAt => member.api(logRoutes.remove, { params: { type: 'weight', id: DAY }, query: { editedAt } });
+const weigh = (weightKg, editedAt, date = DAY) =>
+  member.log('weight', date, { date, weightKg, editedAt });
+const remove = editedAt =>
+  member.api(logRoutes.remove, { params: { type: 'weight', id: DAY }, query: { editedAt } });
 const pull = since => member.api(logRoutes.pull, { query: { since } });
 const push = async changes => (await member.api(logRoutes.push, { body: { changes } })).results;
 const weightOn = date => ({ type: 'weight', id: date, date, weightKg: 90, editedAt: at('07:00') });
@@ -69,13 +71,19 @@ describe('a change', () => {
     [DAY, { date: DAY, weightKg: 90, note: 'x'.repeat(501) }, 'note'],
     [DAY, { date: DAY, weightKg: 90, editedAt: 'yesterday' }, 'editedAt'],
   ])('to %s of %j is refused at its field', async (id, fields, field) => {
-    await expect(member.log('weight', id, fields)).rejects.toMatchObject({ status: 400, errors: { [field]: expect.any(String) } });
+    await expect(member.log('weight', id, fields)).rejects.toMatchObject({
+      status: 400,
+      errors: { [field]: expect.any(String) },
+    });
   });
 
   it('is dated by the member’s today, not the server’s', async () => {
     clinic.clock.set('2027-01-07T18:00:00Z');
     member = await clinic.addMember({ timeZone: 'Pacific/Auckland' });
-    expect(await weigh(90, at('17:00'), '2027-01-08')).toMatchObject({ date: '2027-01-08', weightKg: 90 });
+    expect(await weigh(90, at('17:00'), '2027-01-08')).toMatchObject({
+      date: '2027-01-08',
+      weightKg: 90,
+    });
   });
 
   it('is refused before onboarding', async () => {
@@ -86,17 +94,30 @@ describe('a change', () => {
   it('is announced to the member and their care team alone, on any instance', async () => {
     const { url } = onPostgres ? await clinic.startInstance() : clinic;
     const people = [member, clinic.doctor, clinic.coach, await clinic.addUser({ role: 'doctor' })];
-    const sockets = await Promise.all(people.map(async person => connectSocket(url, await person.token())));
+    const sockets = await Promise.all(
+      people.map(async person => connectSocket(url, await person.token())),
+    );
     await weigh(90, at('07:00'));
-    const told = ({ heard }) => heard.some(([, { topic, memberId }]) => topic === 'logs' && memberId === member.id);
+    const told = ({ heard }) =>
+      heard.some(([, { topic, memberId }]) => topic === 'logs' && memberId === member.id);
     await expect.poll(() => sockets.map(told)).toEqual([true, true, true, false]);
   });
 });
 
 describe('a batch', () => {
   it('goes on past a refusal, and may name one record twice', async () => {
-    const results = await push([weightOn(DAY), { ...weightOn(DAY), weightKg: 1 }, null, { ...weightOn(DAY), weightKg: 91, editedAt: at('07:01') }]);
-    expect(results.map(({ record, problem }) => record?.weightKg ?? problem.code)).toEqual([91, 'invalid', 'invalid', 91]);
+    const results = await push([
+      weightOn(DAY),
+      { ...weightOn(DAY), weightKg: 1 },
+      null,
+      { ...weightOn(DAY), weightKg: 91, editedAt: at('07:01') },
+    ]);
+    expect(results.map(({ record, problem }) => record?.weightKg ?? problem.code)).toEqual([
+      91,
+      'invalid',
+      'invalid',
+      91,
+    ]);
   });
 
   it('holds 500 changes at most', async () => {
@@ -108,10 +129,15 @@ describe('a pull', () => {
   it('misses nothing while others are writing', async () => {
     const dates = Array.from({ length: 120 }, (_, index) => plusDays(DAY, -index));
     let writing = true;
-    const writes = Promise.all(dates.flatMap(date => [weigh(90, at('07:00'), date), member.log('water', `w${date}`, { date, ml: 250 })])).finally(() => (writing = false));
+    const writes = Promise.all(
+      dates.flatMap(date => [
+        weigh(90, at('07:00'), date),
+        member.log('water', `w${date}`, { date, ml: 250 }),
+      ]),
+    ).finally(() => (writing = false));
 
     const seen = new Set();
-    for (let since = 0, last = false; !last; ) {
+    for (let since = 0, last = false; !last;) {
       last = !writing;
       const { items, revision } = await pull(since);
       for (const { id } of items) seen.add(id);
@@ -122,12 +148,25 @@ describe('a pull', () => {
   });
 
   it('comes in pages, as does the care team’s list', async () => {
-    for (const start of [0, 500]) await push(Array.from({ length: 500 }, (_, index) => weightOn(plusDays(DAY, -start - index))));
+    for (const start of [0, 500])
+      await push(
+        Array.from({ length: 500 }, (_, index) => weightOn(plusDays(DAY, -start - index))),
+      );
     const first = await pull(0);
     expect([first.items.length, first.more]).toEqual([LOG_PAGE_SIZE, true]);
-    expect(await pull(first.revision)).toMatchObject({ items: [{ id: plusDays(DAY, -999) }], more: false });
+    expect(await pull(first.revision)).toMatchObject({
+      items: [{ id: plusDays(DAY, -999) }],
+      more: false,
+    });
 
-    const list = cursor => clinic.doctor.api(logRoutes.ofMember, { params: { id: member.id, type: 'weight' }, query: { cursor } });
-    expect(await list((await list()).next)).toMatchObject({ items: [{ date: '2027-01-07' }], next: null });
+    const list = cursor =>
+      clinic.doctor.api(logRoutes.ofMember, {
+        params: { id: member.id, type: 'weight' },
+        query: { cursor },
+      });
+    expect(await list((await list()).next)).toMatchObject({
+      items: [{ date: '2027-01-07' }],
+      next: null,
+    });
   });
 });

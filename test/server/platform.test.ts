@@ -4,11 +4,17 @@ import { startClinic } from '../support/clinic.ts';
 
 const clinic = await startClinic({ REQUESTS_PER_MINUTE: '20' });
 
-const post = (body, type = 'application/json') => fetch(`${clinic.url}/auth/request`, { method: 'POST', body, headers: { 'content-type': type } });
+const post = (body, type = 'application/json') =>
+  fetch(`${clinic.url}/auth/request`, { method: 'POST', body, headers: { 'content-type': type } });
 
 it.each([
   ['broken JSON', () => post('{"email":'), 400, 'invalid'],
-  ['a deeply nested body', () => post(`{"email":${'['.repeat(100_000)}${']'.repeat(100_000)}}`), 400, 'invalid'],
+  [
+    'a deeply nested body',
+    () => post(`{"email":${'['.repeat(100_000)}${']'.repeat(100_000)}}`),
+    400,
+    'invalid',
+  ],
   ['another content type', () => post('<a/>', 'text/xml'), 415, 'unsupported_type'],
   ['an unknown address', () => fetch(`${clinic.url}/nothing`), 404, 'not_found'],
 ])('answers %s with a problem document', async (_, send, status, code) => {
@@ -18,7 +24,9 @@ it.each([
 });
 
 it('refuses a body over 1 MB', async () => {
-  expect(await clinic.coach.send('POST', '/auth/request', { email: 'x'.repeat(2 ** 20) })).toMatchObject({ status: 413, json: { code: 'too_large' } });
+  expect(
+    await clinic.coach.send('POST', '/auth/request', { email: 'x'.repeat(2 ** 20) }),
+  ).toMatchObject({ status: 413, json: { code: 'too_large' } });
 });
 
 it('keeps answers out of caches and frames', async () => {
@@ -29,7 +37,9 @@ it('keeps answers out of caches and frames', async () => {
 });
 
 it('limits each person’s requests apart from everyone else’s', async () => {
-  const replies = await Promise.all(Array.from({ length: 25 }, () => clinic.doctor.send('GET', '/clinic')));
+  const replies = await Promise.all(
+    Array.from({ length: 25 }, () => clinic.doctor.send('GET', '/clinic')),
+  );
   expect(replies.filter(({ status }) => status === 429)).toHaveLength(5);
   expect(await clinic.coach.send('GET', '/clinic')).toMatchObject({ status: 200 });
 });

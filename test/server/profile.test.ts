@@ -7,8 +7,14 @@ const clinic = await startClinic();
 
 it('onboards once, with a first weight and a care team, however often it is sent', async () => {
   const member = await clinic.addUser({ role: 'member' });
-  const [profile] = await Promise.all([1, 2, 3].map(() => member.api(profileRoutes.put, { body: A_PROFILE })));
-  expect(profile).toMatchObject({ ...A_PROFILE, assignedDoctorId: clinic.doctor.id, coachName: 'Cal Brook' });
+  const [profile] = await Promise.all(
+    [1, 2, 3].map(() => member.api(profileRoutes.put, { body: A_PROFILE })),
+  );
+  expect(profile).toMatchObject({
+    ...A_PROFILE,
+    assignedDoctorId: clinic.doctor.id,
+    coachName: 'Cal Brook',
+  });
   const { items } = await member.api(logRoutes.pull, { query: {} });
   expect(items).toMatchObject([{ type: 'weight', id: '2027-01-07', weightKg: 100 }]);
 });
@@ -24,7 +30,9 @@ it.each([
   const member = await clinic.addUser({ role: 'member' });
   const { status, json } = await member.send('PUT', '/profile', { ...A_PROFILE, [field]: value });
   expect([status, json.errors[field]]).toEqual([400, expect.stringContaining(words)]);
-  expect(await clinic.db.sql`select from member_records where member_id = ${member.id}`).toEqual([]);
+  expect(await clinic.db.sql`select from member_records where member_id = ${member.id}`).toEqual(
+    [],
+  );
 });
 
 it('changes only the fields of an edit, and judges a new goal by the current weight', async () => {
@@ -38,15 +46,22 @@ it('changes only the fields of an edit, and judges a new goal by the current wei
 
 it('lets nobody choose their own care team', async () => {
   const member = await clinic.addMember();
-  const { json } = await member.send('PATCH', '/profile', { assignedDoctorId: member.id, joinedOn: '2020-01-01' });
+  const { json } = await member.send('PATCH', '/profile', {
+    assignedDoctorId: member.id,
+    joinedOn: '2020-01-01',
+  });
   expect(json).toMatchObject({ assignedDoctorId: clinic.doctor.id, joinedOn: '2027-01-07' });
 });
 
 it('audits staff who open a record, refused or not, in a log that cannot be edited', async () => {
   const [member, stranger] = [await clinic.addMember(), await clinic.addUser({ role: 'doctor' })];
-  for (const person of [member, clinic.doctor, stranger]) await person.send('GET', `/members/${member.id}/profile`);
+  for (const person of [member, clinic.doctor, stranger])
+    await person.send('GET', `/members/${member.id}/profile`);
 
-  expect(await clinic.db.sql`select actor_id, allowed from audit_log where subject_id = ${member.id} order by id`).toEqual([
+  expect(
+    await clinic.db
+      .sql`select actor_id, allowed from audit_log where subject_id = ${member.id} order by id`,
+  ).toEqual([
     { actorId: clinic.doctor.id, allowed: true },
     { actorId: stranger.id, allowed: false },
   ]);
@@ -54,7 +69,8 @@ it('audits staff who open a record, refused or not, in a log that cannot be edit
 });
 
 it('gives a new member to the doctor with the fewest, or to nobody', async () => {
-  const doctorOfNewMember = async () => (await (await clinic.addMember()).api(profileRoutes.get)).assignedDoctorId;
+  const doctorOfNewMember = async () =>
+    (await (await clinic.addMember()).api(profileRoutes.get)).assignedDoctorId;
   const newcomer = await clinic.addUser({ role: 'doctor', takesNewMembers: true });
   expect(await doctorOfNewMember()).toBe(newcomer.id);
   await clinic.db.sql`update users set takes_new_members = false`;

@@ -52,7 +52,9 @@ it('sets a refused record aside with its reason, and sends the rest', async () =
   await phone.sync();
 
   expect((await other.sync()).logs.list('water').map(({ ml }) => ml)).toEqual([250, 400]);
-  expect(phone.logs.unsent()).toMatchObject([{ weightKg: 91, unsent: { refusal: 'This cannot be in the future.' } }]);
+  expect(phone.logs.unsent()).toMatchObject([
+    { weightKg: 91, unsent: { refusal: 'This cannot be in the future.' } },
+  ]);
   phone.logs.discard({ type: 'weight', id: '2027-01-15' });
   expect(phone.everything()).toEqual(other.everything());
 });
@@ -64,12 +66,20 @@ it('never brings back a deleted record from a phone that was away for 40 days', 
   (await phone.sync()).logs.remove('weight', DAY);
   await phone.sync();
   clinic.clock.advance(40 * DAY_MS);
-  for (const device of [away, phone]) expect((await device.sync()).logs.get('weight', DAY)).toBeUndefined();
+  for (const device of [away, phone])
+    expect((await device.sync()).logs.get('weight', DAY)).toBeUndefined();
 });
 
 it('carries ten years of weights to a second phone, and still writes one value for one more', async () => {
   const [phone, other] = await twoPhones();
-  phone.logs.saveAll('weight', datesIn({ from: '2017-01-01', to: '2026-12-31' }).map(date => ({ id: date, date, weightKg: 100 })));
+  phone.logs.saveAll(
+    'weight',
+    datesIn({ from: '2017-01-01', to: '2026-12-31' }).map(date => ({
+      id: date,
+      date,
+      weightKg: 100,
+    })),
+  );
   await phone.sync();
   await other.sync();
   other.restart();
@@ -86,15 +96,21 @@ it('merges profile edits from two phones, field by field', async () => {
   other.data.profile.edit({ units: 'imperial' });
   phone.restart();
   for (const device of [phone, other, phone]) await device.sync();
-  expect(phone.data.profile.state.getState().profile).toMatchObject({ goalWeightKg: 85, units: 'imperial' });
-  expect(await phone.member.api(profileRoutes.get)).toEqual(other.data.profile.state.getState().profile);
+  expect(phone.data.profile.state.getState().profile).toMatchObject({
+    goalWeightKg: 85,
+    units: 'imperial',
+  });
+  expect(await phone.member.api(profileRoutes.get)).toEqual(
+    other.data.profile.state.getState().profile,
+  );
 });
 
 it('resends what it holds when the server has gone back in time', async () => {
   const [phone] = await twoPhones();
   weigh(phone, 91);
   await phone.sync();
-  await clinic.db.sql`delete from weight_logs where member_id = ${phone.member.id} and revision > 1`;
+  await clinic.db
+    .sql`delete from weight_logs where member_id = ${phone.member.id} and revision > 1`;
   await clinic.db.sql`update member_records set revision = 1 where member_id = ${phone.member.id}`;
 
   // Enough new records to carry the server's counter past the phone's.

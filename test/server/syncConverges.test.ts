@@ -8,7 +8,16 @@ const clinic = await startClinic();
 
 const step = fc.record({
   phone: fc.nat(1),
-  action: fc.constantFrom('save', 'save', 'delete', 'sync', 'sync', 'lose reply', 'restart', 'skew'),
+  action: fc.constantFrom(
+    'save',
+    'save',
+    'delete',
+    'sync',
+    'sync',
+    'lose reply',
+    'restart',
+    'skew',
+  ),
   date: fc.constantFrom('2027-01-01', '2027-01-02'),
   // Never whole minutes, as the steps are, so that no two stamps come close by chance.
   skewMs: fc.constantFrom(0, -3 * HOUR_MS - 10_000, -200_000, 150_000, 3 * HOUR_MS + 10_000),
@@ -35,7 +44,8 @@ async function play(steps) {
   const member = await clinic.addMember();
   const referee = new Referee();
   const phones = [await new Phone(clinic, member).sync(), await new Phone(clinic, member).sync()];
-  for (const phone of phones) phone.onPushed = ({ changes }) => changes.forEach(change => referee.see(change));
+  for (const phone of phones)
+    phone.onPushed = ({ changes }) => changes.forEach(change => referee.see(change));
   const lastWords = new Map();
 
   for (const [index, { phone: which, action, date, skewMs }] of steps.entries()) {
@@ -43,7 +53,8 @@ async function play(steps) {
     const phone = phones[which];
     if (action === 'save') phone.logs.save('weight', date, { date, weightKg: 50 + index });
     if (action === 'delete') phone.logs.remove('weight', date);
-    if (action === 'save' || action === 'delete') lastWords.set(`${which} ${date}`, phone.logs.unsent().at(-1));
+    if (action === 'save' || action === 'delete')
+      lastWords.set(`${which} ${date}`, phone.logs.unsent().at(-1));
     if (action === 'sync') await phone.sync();
     if (action === 'lose reply') await phone.sync('losing replies');
     if (action === 'restart') phone.restart();
@@ -55,12 +66,20 @@ async function play(steps) {
   }
 
   expect(phones.flatMap(phone => phone.logs.unsent())).toEqual([]);
-  for (const { id, editedAt, weightKg = 'deleted' } of lastWords.values()) expect(referee.arrived).toContain([id, editedAt, weightKg].join());
-  const { items } = await member.api(logRoutes.ofMember, { params: { id: member.id, type: 'weight' }, query: {} });
+  for (const { id, editedAt, weightKg = 'deleted' } of lastWords.values())
+    expect(referee.arrived).toContain([id, editedAt, weightKg].join());
+  const { items } = await member.api(logRoutes.ofMember, {
+    params: { id: member.id, type: 'weight' },
+    query: {},
+  });
   for (const phone of phones) expect(phone.everything()).toEqual(items);
-  for (const [id, { outcomes }] of referee.leaders) expect(outcomes).toContain(phones[0].logs.get('weight', id)?.weightKg ?? 'deleted');
+  for (const [id, { outcomes }] of referee.leaders)
+    expect(outcomes).toContain(phones[0].logs.get('weight', id)?.weightKg ?? 'deleted');
 }
 
 it('two phones converge on each record’s winning change, through lost replies, restarts and skewed clocks', async () => {
-  await fc.assert(fc.asyncProperty(fc.array(step, { minLength: 15, maxLength: 40 }), play), { seed: 2027, numRuns: 40 });
+  await fc.assert(fc.asyncProperty(fc.array(step, { minLength: 15, maxLength: 40 }), play), {
+    seed: 2027,
+    numRuns: 40,
+  });
 });

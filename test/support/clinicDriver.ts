@@ -6,7 +6,7 @@ import {
   HOUR_MS,
   type Instant,
   type LogInput,
-  type LogRecord,
+  type OwnShapeRecord,
   logRoutes,
   type LogType,
   msBetween,
@@ -31,7 +31,7 @@ export interface Person {
   api: Api;
   /** For requests that the typed client would not make. It never rejects. */
   send: (method: Route['method'], url: string, body?: unknown) => ReturnType<Transport>;
-  log: <T extends LogType>(type: T, id: string, fields: LogInput<T>) => Promise<LogRecord>;
+  log: <T extends LogType>(type: T, id: string, fields: LogInput<T>) => Promise<OwnShapeRecord>;
 }
 
 export const A_PROFILE: ProfileInput = {

@@ -23,7 +23,11 @@ export class Phone {
   restart() {
     this.data?.close();
     const present = () => momentIn(plusMs(this.clinic.clock.now(), this.skewMs), 'UTC');
-    this.data = new MemberData(new OwnerStorage(this.store, this.member.id), createApi(request => this.send(request)), present);
+    this.data = new MemberData(
+      new OwnerStorage(this.store, this.member.id),
+      createApi(request => this.send(request)),
+      present,
+    );
   }
 
   async send({ method, url, body }) {

@@ -32,3 +32,8 @@ input,
 textarea {
   outline: none;
 }
+
+/* Grows with its text, as on a phone. */
+textarea {
+  field-sizing: content;
+}

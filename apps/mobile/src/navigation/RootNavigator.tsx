@@ -60,7 +60,7 @@ function Tabs(): ReactNode {
           <Tab.Screen key={name} name={name} component={component} options={{ title }} />
         ))}
       </Tab.Navigator>
-      {member && <Slot name="memberOverlay" />}
+      <Slot name={member ? 'memberOverlay' : 'staffOverlay'} />
     </>
   );
 }

@@ -25,8 +25,9 @@ export interface OfMember {
 
 /** The places where a screen that gathers several features shows their parts, with each part's props. */
 export interface Slots {
-  /** Mounted for as long as a member is signed in. */
+  /** Mounted for as long as a member, or one of the staff, is signed in. */
   memberOverlay: object;
+  staffOverlay: object;
   /** Today, from top to bottom: the dose card, things to act on, `Tile`s, and `ListRow`s. */
   todayLead: object;
   todayNotices: object;

@@ -1,6 +1,8 @@
 import { Injectable } from '@nestjs/common';
 import {
   type DateRange,
+  inOwnShape,
+  type OwnShapeRecord,
   type List,
   type Log,
   LOG_PAGE_SIZE,
@@ -60,11 +62,11 @@ export class LogReader {
     memberId: string,
     type: LogType,
     { cursor = '0', ...range }: Partial<DateRange> & { cursor?: string },
-  ): Promise<List<LogRecord>> {
+  ): Promise<List<OwnShapeRecord>> {
     const offset = Number(cursor);
     const logs = await this.list(memberId, type, { ...range, offset, limit: LOG_PAGE_SIZE + 1 });
     return {
-      items: logs.slice(0, LOG_PAGE_SIZE),
+      items: logs.slice(0, LOG_PAGE_SIZE).map(inOwnShape),
       next: logs.length > LOG_PAGE_SIZE ? String(offset + LOG_PAGE_SIZE) : null,
     };
   }
@@ -87,7 +89,9 @@ export class LogReader {
           await this.db.query(this.statements.of[type].byRevision, [memberId, since, revision]),
         );
     }
-    const items = changes.flatMap(({ type }) => byType.get(type)?.shift() ?? []).map(trimmedIfDeleted);
+    const items = changes
+      .flatMap(({ type }) => byType.get(type)?.shift() ?? [])
+      .map(trimmedIfDeleted);
     return { items, revision, more: changes.length === LOG_PAGE_SIZE, epoch };
   }
 

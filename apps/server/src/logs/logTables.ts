@@ -14,6 +14,7 @@ import {
   SupplyEntity,
   SymptomEntity,
 } from '../treatment/logs.entity.ts';
+import { keepUrgentReports } from '../treatment/keepUrgentReports.ts';
 import { vetDoses } from '../treatment/vetDoses.ts';
 import { WeightEntity } from '../weight/weight.entity.ts';
 import { AcknowledgementEntity, type LogEntity } from './log.entity.ts';
@@ -36,7 +37,7 @@ interface LogTable {
 export const LOG_TABLES: Record<LogType, LogTable> = {
   weight: { entity: WeightEntity, assessed: true },
   dose: { entity: DoseEntity, assessed: true, vet: vetDoses },
-  symptom: { entity: SymptomEntity, assessed: true },
+  symptom: { entity: SymptomEntity, assessed: true, vet: keepUrgentReports },
   supply: { entity: SupplyEntity, assessed: true },
   reminder: { entity: ReminderEntity, assessed: true },
   acknowledgement: { entity: AcknowledgementEntity, assessed: true },

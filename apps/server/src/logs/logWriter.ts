@@ -102,7 +102,8 @@ export class LogWriter {
     const { db, memberId, moment, type } = write;
     const winners = new Map<string, LogRecord>();
     for (const round of inRounds(records)) {
-      for (const written of await this.upsert(write, round)) winners.set(written.id, trimmedIfDeleted(written));
+      for (const written of await this.upsert(write, round))
+        winners.set(written.id, trimmedIfDeleted(written));
     }
     if (records.some(({ deleted }) => deleted))
       await db.query(this.statements.recountLastLogDate, [memberId, moment.today]);

@@ -1,5 +1,7 @@
 import { Controller } from '@nestjs/common';
 import {
+  inOwnShape,
+  type OwnShapeRecord,
   type List,
   type LogRecord,
   logRoutes as routes,
@@ -21,11 +23,12 @@ export class LogsController {
 
   @Serves(routes.put)
   @Access('member')
-  put(
+  async put(
     @CurrentActor() member: Actor,
     @Input() { params, body }: Received<typeof routes.put>,
-  ): Promise<LogRecord> {
-    return this.writer.applyOne(member, { ...body, ...params, deleted: false });
+  ): Promise<OwnShapeRecord> {
+    const change = { activityType: body.type, ...body, ...params, deleted: false };
+    return inOwnShape(await this.writer.applyOne(member, change));
   }
 
   @Serves(routes.remove)
@@ -62,7 +65,9 @@ export class LogsController {
 
   @Serves(routes.ofMember)
   @Access('member', 'doctor', 'coach')
-  ofMember(@Input() { params, query }: Received<typeof routes.ofMember>): Promise<List<LogRecord>> {
+  ofMember(
+    @Input() { params, query }: Received<typeof routes.ofMember>,
+  ): Promise<List<OwnShapeRecord>> {
     return this.reader.page(params.id, params.type, query);
   }
 }

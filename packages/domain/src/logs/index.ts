@@ -3,3 +3,4 @@ export * from './change.ts';
 export * from './kind.ts';
 export * from './registry.ts';
 export * from './routes.ts';
+export * from './ownShape.ts';

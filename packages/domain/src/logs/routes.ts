@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { Id, listOf, ProblemDocument, type Route } from '../api/index.ts';
 import { Instant, PlainDate } from '../time/index.ts';
 import { LogId, LogRecord } from './change.ts';
+import { OwnShapeRecord } from './ownShape.ts';
 import { LogType } from './registry.ts';
 
 export const BATCH_LIMIT = 500;
@@ -24,7 +25,7 @@ export const logRoutes = {
     topic: 'logs',
     params: LogParams,
     body: z.looseObject({ editedAt: Instant }),
-    reply: LogRecord,
+    reply: OwnShapeRecord,
   },
   remove: {
     method: 'DELETE',
@@ -76,6 +77,6 @@ export const logRoutes = {
         .regex(/^\d{1,9}$/, 'Pass the `next` of the page before.')
         .optional(),
     }),
-    reply: listOf(LogRecord),
+    reply: listOf(OwnShapeRecord),
   },
 } satisfies Record<string, Route>;

@@ -1,6 +1,16 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { ageOn, dateIn, dayAndTime, dayName, Instant, instantAt, PlainDate, TimeZone, wallClock } from './index.ts';
+import {
+  ageOn,
+  dateIn,
+  dayAndTime,
+  dayName,
+  Instant,
+  instantAt,
+  PlainDate,
+  TimeZone,
+  wallClock,
+} from './index.ts';
 
 it('moves a skipped time forward, and takes the first of a repeated one', () => {
   expect(instantAt('2027-03-14', '02:30', 'America/New_York')).toBe('2027-03-14T07:30:00.000Z');
@@ -9,11 +19,17 @@ it('moves a skipped time forward, and takes the first of a repeated one', () => 
 
 it('finds the same wall-clock time again in any zone', () => {
   const zones = fc.constantFrom(...Intl.supportedValuesOf('timeZone'));
-  const dates = fc.date({ min: new Date('2020-01-01'), max: new Date('2035-01-01'), noInvalidDate: true });
+  const dates = fc.date({
+    min: new Date('2020-01-01'),
+    max: new Date('2035-01-01'),
+    noInvalidDate: true,
+  });
   fc.assert(
     fc.property(dates, zones, (moment, zone) => {
       const wall = wallClock(moment.toISOString(), zone);
-      expect(`${wall.date} ${wall.time}`).toBe(moment.toLocaleString('sv', { timeZone: zone }).slice(0, 16));
+      expect(`${wall.date} ${wall.time}`).toBe(
+        moment.toLocaleString('sv', { timeZone: zone }).slice(0, 16),
+      );
       expect(wallClock(instantAt(wall.date, wall.time, zone), zone)).toEqual(wall);
     }),
     { seed: 1, numRuns: 500 },
@@ -33,8 +49,12 @@ it('counts a year of age on the birthday', () => {
 
 it('names days as people do', () => {
   const today = '2027-01-07';
-  expect(['2027-01-07', '2027-01-06', '2026-12-20', '2025-12-20'].map(date => dayName(date, today))).toEqual(['Today', 'Yesterday', 'Sun 20 Dec', 'Sat 20 Dec 2025']);
-  expect(dayAndTime('2027-01-07T19:00:00.000Z', { today, timeZone: 'Asia/Kolkata' })).toBe('Tomorrow, 00:30');
+  expect(
+    ['2027-01-07', '2027-01-06', '2026-12-20', '2025-12-20'].map(date => dayName(date, today)),
+  ).toEqual(['Today', 'Yesterday', 'Sun 20 Dec', 'Sat 20 Dec 2025']);
+  expect(dayAndTime('2027-01-07T19:00:00.000Z', { today, timeZone: 'Asia/Kolkata' })).toBe(
+    'Tomorrow, 00:30',
+  );
 });
 
 it('writes every instant in one form, and refuses what is no date or zone', () => {
