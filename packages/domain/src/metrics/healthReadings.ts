@@ -5,24 +5,21 @@ import { joinSpans, minutesCovered, type TimeSpan } from './spans.ts';
 
 const LONGEST_WAKING_IN_A_NIGHT_MS = 2 * HOUR_MS;
 
-/** The longest sleep that ended on `date`, from a health store's overlapping stretches of sleep. */
-export function nightEndingOn(
-  date: PlainDate,
-  asleep: TimeSpan[],
-  moment: Moment,
-): (LogFields<'sleep'> & { id: string }) | undefined {
-  return joinSpans(asleep, LONGEST_WAKING_IN_A_NIGHT_MS)
-    .filter(({ end }) => dateIn(end, moment.timeZone) === date)
-    .map(night => ({
-      ...night,
-      id: `sleep:${date}`,
-      minutes: minutesCovered(
-        asleep.filter(({ start, end }) => start >= night.start && end <= night.end),
-      ),
-      source: 'health_store' as const,
-    }))
-    .filter(night => !sleepLog.check?.(night, moment))
-    .sort((a, b) => b.minutes - a.minutes)[0];
+type Night = LogFields<'sleep'> & { id: string };
+
+/** Each day's longest sleep from `from` on, out of a health store's overlapping stretches. */
+export function nightsSlept(asleep: TimeSpan[], from: PlainDate, moment: Moment): Night[] {
+  const nights = new Map<PlainDate, Night>();
+  for (const span of joinSpans(asleep, LONGEST_WAKING_IN_A_NIGHT_MS)) {
+    const date = dateIn(span.end, moment.timeZone);
+    const minutes = minutesCovered(
+      asleep.filter(({ start, end }) => start >= span.start && end <= span.end),
+    );
+    const night: Night = { ...span, id: `sleep:${date}`, minutes, source: 'health_store' };
+    const isLongest = minutes > (nights.get(date)?.minutes ?? 0);
+    if (date >= from && isLongest && !sleepLog.check?.(night, moment)) nights.set(date, night);
+  }
+  return [...nights.values()];
 }
 
 /**

@@ -1,7 +1,14 @@
 import type { LogFields } from '../logs/index.ts';
+import { dateIn, datesIn, lastDays, type Moment, type PlainDate } from '../time/index.ts';
 import { minutesCovered } from './spans.ts';
 
+export type MetricType = 'measurement' | 'water' | 'sleep' | 'activity';
 type Activity = LogFields<'activity'>;
+
+export interface MetricDay {
+  date: PlainDate;
+  total: number;
+}
 
 const isManual = ({ source }: Pick<Activity, 'source'>): boolean => source === 'manual';
 
@@ -27,4 +34,22 @@ export function sleepOfDay(sleeps: LogFields<'sleep'>[]): number {
     Math.min(asleep, minutesCovered(manual)),
     ...sleeps.map(({ minutes }) => minutes),
   );
+}
+
+/** A sleep belongs to the day of waking. */
+export function dayOfMetric(log: LogFields<MetricType>, timeZone: string): PlainDate {
+  return 'date' in log ? log.date : dateIn(log.end, timeZone);
+}
+
+/** The last seven days, oldest first. */
+export function metricWeek<L extends LogFields<MetricType>>(
+  logs: L[],
+  totalOf: (logs: L[]) => number,
+  { today, timeZone }: Pick<Moment, 'today' | 'timeZone'>,
+): MetricDay[] {
+  const days = logs.map(log => dayOfMetric(log, timeZone));
+  return datesIn(lastDays(7, today)).map(date => ({
+    date,
+    total: totalOf(logs.filter((_, index) => days[index] === date)),
+  }));
 }

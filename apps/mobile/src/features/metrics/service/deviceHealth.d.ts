@@ -1,3 +1,3 @@
 import type { HealthStore } from './deviceHealth.types.ts';
 
-export const deviceHealth: HealthStore = {};
+export const deviceHealth: HealthStore;
