@@ -18,7 +18,9 @@ export const ports: Ports = {
     steps: async ({ start }) => STEPS[weekdayOf(dateIn(start, present().timeZone))],
     async asleep({ start }) {
       const { today, timeZone } = present();
-      return datesIn({ from: dateIn(start, timeZone), to: today }).map(date => sleepEndingOn(date, NIGHT, timeZone));
+      return datesIn({ from: dateIn(start, timeZone), to: today }).map(date =>
+        sleepEndingOn(date, NIGHT, timeZone),
+      );
     },
   },
 };

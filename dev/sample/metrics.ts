@@ -14,12 +14,18 @@ export function keenMembers({ members }: Cast): SampleMember[] {
 
 async function logMetrics(story: Story, member: SampleMember, lastDaysAgo: number): Promise<void> {
   const { displayName, joinedDaysAgo, startWeightKg } = member;
-  const upTo = (most: number, ...keys: (string | number)[]): number => Math.floor(noise(displayName, ...keys) * most);
-  const history = Array.from({ length: joinedDaysAgo }, (_, ago) => ({ ago, date: story.date(ago) }));
+  const upTo = (most: number, ...keys: (string | number)[]): number =>
+    Math.floor(noise(displayName, ...keys) * most);
+  const history = Array.from({ length: joinedDaysAgo }, (_, ago) => ({
+    ago,
+    date: story.date(ago),
+  }));
   const days = history.slice(lastDaysAgo, DAYS);
 
   const drinks = days.flatMap(({ ago, date }) =>
-    [250, 500, 250, 250, 500, 330].slice(0, ago === 0 ? 4 : 4 + upTo(3, 'drinks', ago)).map(ml => ({ id: newId(), date, ml })),
+    [250, 500, 250, 250, 500, 330]
+      .slice(0, ago === 0 ? 4 : 4 + upTo(3, 'drinks', ago))
+      .map(ml => ({ id: newId(), date, ml })),
   );
   const nights = days
     .map(({ ago, date }) => ({
@@ -29,16 +35,30 @@ async function logMetrics(story: Story, member: SampleMember, lastDaysAgo: numbe
     }))
     .filter(({ end }) => end <= story.moment.now);
   const steps = days.map(({ ago, date }) =>
-    dailyStepsLog(date, ago === 0 ? 5120 : 3500 + upTo(3000, 'pace') + upTo(4500, 'steps', ago), ago === 0 ? 'manual' : 'health_store'),
+    dailyStepsLog(
+      date,
+      ago === 0 ? 5120 : 3500 + upTo(3000, 'pace') + upTo(4500, 'steps', ago),
+      ago === 0 ? 'manual' : 'health_store',
+    ),
   );
   const activities = days
     .filter(({ ago }) => ago === 0 || upTo(5, 'active', ago) < 3)
-    .map(({ ago, date }) => ({ id: newId(), date, activityType: ACTIVITIES[upTo(ACTIVITIES.length, 'kind', ago)], minutes: 20 + upTo(7, 'minutes', ago) * 5 }));
+    .map(({ ago, date }) => ({
+      id: newId(),
+      date,
+      activityType: ACTIVITIES[upTo(ACTIVITIES.length, 'kind', ago)],
+      minutes: 20 + upTo(7, 'minutes', ago) * 5,
+    }));
   const measurements = history
     .filter(({ ago }) => ago % 14 === 3)
     .map(({ ago, date }) => {
       const lostCm = (joinedDaysAgo - ago) * 0.07 + noise(displayName, 'tape', ago);
-      return { id: newId(), date, waistCm: roundTo(55 + startWeightKg / 2 - lostCm, 1), hipCm: roundTo(68 + startWeightKg / 2 - lostCm * 0.7, 1) };
+      return {
+        id: newId(),
+        date,
+        waistCm: roundTo(55 + startWeightKg / 2 - lostCm, 1),
+        hipCm: roundTo(68 + startWeightKg / 2 - lostCm * 0.7, 1),
+      };
     });
 
   await story.log(member, 'water', drinks);

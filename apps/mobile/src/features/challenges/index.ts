@@ -1,6 +1,10 @@
 import type { Role } from '@stepwell/domain';
 import type { Feature } from '../../navigation/index.ts';
-import { MemberChallengesRow, RankKeeper, StaffChallengesRow } from './components/ChallengeLinks.tsx';
+import {
+  MemberChallengesRow,
+  RankKeeper,
+  StaffChallengesRow,
+} from './components/ChallengeLinks.tsx';
 import { ChallengeListScreen } from './screens/ChallengeListScreen.tsx';
 import { ChallengeScreen } from './screens/ChallengeScreen.tsx';
 
@@ -15,8 +19,20 @@ const roles: Role[] = ['member', 'doctor', 'coach', 'admin'];
 
 export const challenges: Feature = {
   screens: [
-    { name: 'Challenges', path: 'challenges', title: 'Challenges', roles, component: ChallengeListScreen },
-    { name: 'Challenge', path: 'challenges/:id', title: 'Challenge', roles, component: ChallengeScreen },
+    {
+      name: 'Challenges',
+      path: 'challenges',
+      title: 'Challenges',
+      roles,
+      component: ChallengeListScreen,
+    },
+    {
+      name: 'Challenge',
+      path: 'challenges/:id',
+      title: 'Challenge',
+      roles,
+      component: ChallengeScreen,
+    },
   ],
   slots: {
     todayRows: [MemberChallengesRow],

@@ -2,7 +2,13 @@ import type { MetricType } from '@stepwell/domain';
 import type { Feature } from '../../navigation/index.ts';
 import { HealthLinkKeeper, HealthLinkRow } from './components/HealthLinkParts.tsx';
 import { RecordMetrics } from './components/RecordMetrics.tsx';
-import { ActivityTile, MeasurementsTile, SleepTile, StepsTile, WaterTile } from './components/TodayTiles.tsx';
+import {
+  ActivityTile,
+  MeasurementsTile,
+  SleepTile,
+  StepsTile,
+  WaterTile,
+} from './components/TodayTiles.tsx';
 import { MetricsScreen } from './screens/MetricsScreen.tsx';
 import { StepsScreen } from './screens/StepsScreen.tsx';
 
@@ -15,7 +21,13 @@ declare module '../../navigation/routes.ts' {
 
 export const metrics: Feature = {
   screens: [
-    { name: 'Metrics', path: 'metrics/:tab', title: 'Metrics', roles: ['member'], component: MetricsScreen },
+    {
+      name: 'Metrics',
+      path: 'metrics/:tab',
+      title: 'Metrics',
+      roles: ['member'],
+      component: MetricsScreen,
+    },
     { name: 'Steps', path: 'steps', title: 'Steps', roles: ['member'], component: StepsScreen },
   ],
   slots: {

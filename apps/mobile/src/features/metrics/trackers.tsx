@@ -1,6 +1,22 @@
 import {
-  activityName, countOf, formatWhole, GIRTH_MEASURE, GIRTH_NAMES, GIRTHS, measureFigure, measureText,
-  metricWeek, roundTo, sleepOfDay, sleepText, stepsOfDay, type TimeSpan, totalActiveMinutes, totalWaterMl, wallClock, WATER_MEASURE,
+  activityName,
+  countOf,
+  formatWhole,
+  GIRTH_MEASURE,
+  GIRTH_NAMES,
+  GIRTHS,
+  measureFigure,
+  measureText,
+  metricWeek,
+  roundTo,
+  sleepOfDay,
+  sleepText,
+  stepsOfDay,
+  type TimeSpan,
+  totalActiveMinutes,
+  totalWaterMl,
+  wallClock,
+  WATER_MEASURE,
 } from '@stepwell/domain';
 import Activity from 'lucide-react-native/icons/activity';
 import Droplet from 'lucide-react-native/icons/droplet';
@@ -33,7 +49,9 @@ export const measurements: Tracker<'measurement'> = {
   Sheet: MeasurementSheet,
   describe: (entry, { units }) => ({
     detail: GIRTHS.flatMap(girth =>
-      entry[girth] ? `${GIRTH_NAMES[girth]} ${measureText(entry[girth], GIRTH_MEASURE[units])}` : [],
+      entry[girth]
+        ? `${GIRTH_NAMES[girth]} ${measureText(entry[girth], GIRTH_MEASURE[units])}`
+        : [],
     ).join(' · '),
   }),
   chart: (entries, view) => <GirthChart entries={entries} view={view} />,
@@ -77,7 +95,12 @@ export const sleep: Tracker<'sleep'> = {
   }),
   chartDays: 7,
   chart: (entries, view) => (
-    <WeekBars days={metricWeek(entries, sleepOfDay, view)} color="sleep" figureOf={minutes => `${roundTo(minutes / 60, 1)} h`} textOf={sleepText} />
+    <WeekBars
+      days={metricWeek(entries, sleepOfDay, view)}
+      color="sleep"
+      figureOf={minutes => `${roundTo(minutes / 60, 1)} h`}
+      textOf={sleepText}
+    />
   ),
 };
 
@@ -95,7 +118,13 @@ export const activity: Tracker<'activity'> = {
   describe: entry => ({ amount: `${entry.minutes} min`, detail: activityName(entry.activityType) }),
   chartDays: 7,
   chart: (entries, view) => (
-    <WeekBars days={metricWeek(entries, totalActiveMinutes, view)} color="calories" summary="Total" figureOf={formatWhole} textOf={minutes => `${formatWhole(minutes)} min`} />
+    <WeekBars
+      days={metricWeek(entries, totalActiveMinutes, view)}
+      color="calories"
+      summary="Total"
+      figureOf={formatWhole}
+      textOf={minutes => `${formatWhole(minutes)} min`}
+    />
   ),
 };
 

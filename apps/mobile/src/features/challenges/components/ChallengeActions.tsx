@@ -23,8 +23,26 @@ export function MemberActions({ challenge }: { challenge: Challenge }): ReactNod
 
   return (
     <Row>
-      {isOpen && <Button text={challenge.joined ? 'Change name' : 'Join challenge'} look={challenge.joined ? 'tinted' : 'filled'} grow disabled={disabled} onPress={() => setNaming(true)} />}
-      {challenge.joined && <Button text="Leave" label="Leave challenge" look="grey" grow disabled={disabled} busy={leave.isPending} onPress={() => void askToLeave()} />}
+      {isOpen && (
+        <Button
+          text={challenge.joined ? 'Change name' : 'Join challenge'}
+          look={challenge.joined ? 'tinted' : 'filled'}
+          grow
+          disabled={disabled}
+          onPress={() => setNaming(true)}
+        />
+      )}
+      {challenge.joined && (
+        <Button
+          text="Leave"
+          label="Leave challenge"
+          look="grey"
+          grow
+          disabled={disabled}
+          busy={leave.isPending}
+          onPress={() => void askToLeave()}
+        />
+      )}
       {isNaming && <JoinSheet challenge={challenge} onClose={() => setNaming(false)} />}
     </Row>
   );
@@ -36,9 +54,25 @@ export function OrganiserActions({ challenge }: { challenge: Challenge }): React
   const remove = useDeleteChallenge();
 
   const askToDelete = async (): Promise<void> => {
-    if (await confirm({ title: 'Delete this challenge?', text: title, action: 'Delete', danger: true }))
+    if (
+      await confirm({
+        title: 'Delete this challenge?',
+        text: title,
+        action: 'Delete',
+        danger: true,
+      })
+    )
       await remove.mutateAsync({ params: { id } }).then(() => navigator.goBack(), onError);
   };
 
-  return participants === 0 && <Button text="Delete challenge" look="danger" busy={remove.isPending} onPress={() => void askToDelete()} />;
+  return (
+    participants === 0 && (
+      <Button
+        text="Delete challenge"
+        look="danger"
+        busy={remove.isPending}
+        onPress={() => void askToDelete()}
+      />
+    )
+  );
 }

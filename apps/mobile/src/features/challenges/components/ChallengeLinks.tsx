@@ -17,24 +17,47 @@ function useOpenChallenges(): Challenge[] {
 
 function LinkRow({ detail }: { detail: string }): ReactNode {
   const navigator = useNavigator();
-  return <ListRow start={<IconDisc icon={Trophy} color="calories" />} title="Challenges" detail={detail} onPress={() => navigator.navigate('Challenges')} />;
+  return (
+    <ListRow
+      start={<IconDisc icon={Trophy} color="calories" />}
+      title="Challenges"
+      detail={detail}
+      onPress={() => navigator.navigate('Challenges')}
+    />
+  );
 }
 
 export function MemberChallengesRow(): ReactNode {
   const open = useOpenChallenges();
   const own = open.find(({ joined }) => joined);
   if (own) return <LinkRow detail={`${own.title} · ${standingText(own)}`} />;
-  return <LinkRow detail={open.length > 0 ? `${countOf(open.length, 'challenge')} to join` : 'Get moving with other members'} />;
+  return (
+    <LinkRow
+      detail={
+        open.length > 0
+          ? `${countOf(open.length, 'challenge')} to join`
+          : 'Get moving with other members'
+      }
+    />
+  );
 }
 
 export function StaffChallengesRow(): ReactNode {
-  return useSession().account.role !== 'support' && <LinkRow detail="Set step and activity targets for members" />;
+  return (
+    useSession().account.role !== 'support' && (
+      <LinkRow detail="Set step and activity targets for members" />
+    )
+  );
 }
 
 export function ChallengeCards({ challenges }: { challenges: Challenge[] }): ReactNode {
   const navigator = useNavigator();
   return challenges.map(challenge => (
-    <ChallengeSummary key={challenge.id} challenge={challenge} onPress={() => navigator.navigate('Challenge', { id: challenge.id })} />
+    <ChallengeSummary
+      key={challenge.id}
+      challenge={challenge}
+      onPress={() => navigator.navigate('Challenge', { id: challenge.id })}
+    />
   ));
 }
 

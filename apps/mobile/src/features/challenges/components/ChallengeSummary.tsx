@@ -3,7 +3,17 @@ import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactNode } from 'react';
-import { Card, Column, Figure, Icon, IconDisc, ProgressBar, Row, Tag, Text } from '../../../components/index.ts';
+import {
+  Card,
+  Column,
+  Figure,
+  Icon,
+  IconDisc,
+  ProgressBar,
+  Row,
+  Tag,
+  Text,
+} from '../../../components/index.ts';
 import { useToday } from '../../../hooks/index.ts';
 import { useOwnProgress } from '../hooks/useChallengeData.ts';
 import { amountText, standingText, timingText } from '../words.ts';
@@ -17,7 +27,9 @@ function WithTiming({ challenge, children }: SummaryProps & { children: ReactNod
   return (
     <Row wrap align="baseline" justify="space-between">
       {children}
-      <Text variant="secondary" color="muted">{timingText(challenge, useToday())}</Text>
+      <Text variant="secondary" color="muted">
+        {timingText(challenge, useToday())}
+      </Text>
     </Row>
   );
 }
@@ -28,7 +40,11 @@ function OwnProgress({ challenge, large }: SummaryProps & { large: boolean }): R
   return (
     <Column gap="sm">
       <WithTiming challenge={challenge}>
-        <Figure variant={large ? 'title' : 'secondary'} value={formatWhole(progress)} unit={`of ${amountText(target, metric)}`} />
+        <Figure
+          variant={large ? 'title' : 'secondary'}
+          value={formatWhole(progress)}
+          unit={`of ${amountText(target, metric)}`}
+        />
       </WithTiming>
       <ProgressBar value={progress} target={target} color="calories" />
       {progress >= target && (
@@ -59,7 +75,10 @@ export function ChallengeSummary({ challenge, onPress }: SummaryProps): ReactNod
         <OwnProgress challenge={challenge} large={!onPress} />
       ) : (
         <WithTiming challenge={challenge}>
-          <Text variant="secondary" weight="semibold">{`Target: ${amountText(target, metric)}`}</Text>
+          <Text
+            variant="secondary"
+            weight="semibold"
+          >{`Target: ${amountText(target, metric)}`}</Text>
         </WithTiming>
       )}
     </Card>

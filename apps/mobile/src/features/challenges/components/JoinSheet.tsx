@@ -7,18 +7,32 @@ import { useJoinChallenge } from '../hooks/useChallengeData.ts';
 
 const Entrant = z.object({ displayName: DisplayName });
 
-export function JoinSheet({ challenge, onClose }: { challenge: Challenge; onClose: () => void }): ReactNode {
+export function JoinSheet({
+  challenge,
+  onClose,
+}: {
+  challenge: Challenge;
+  onClose: () => void;
+}): ReactNode {
   const { id, title, joined, joinedAs } = challenge;
   const { displayName } = useProfile();
   const join = useJoinChallenge();
-  const form = useSchemaForm(Entrant, { displayName: joinedAs ?? displayName }, body => join.mutateAsync({ params: { id }, body }).then(onClose));
+  const form = useSchemaForm(Entrant, { displayName: joinedAs ?? displayName }, body =>
+    join.mutateAsync({ params: { id }, body }).then(onClose),
+  );
   return (
     <Sheet
       title="Your leaderboard name"
       caption={title}
       onClose={onClose}
       isDirty={form.isDirty}
-      footer={<Button text={joined ? 'Save name' : 'Join'} busy={form.isSubmitting} onPress={form.submit} />}
+      footer={
+        <Button
+          text={joined ? 'Save name' : 'Join'}
+          busy={form.isSubmitting}
+          onPress={form.submit}
+        />
+      }
     >
       <TextField
         label="Name that others will see"

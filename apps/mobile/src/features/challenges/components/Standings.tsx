@@ -2,13 +2,23 @@ import { type ChallengeStanding, type ChallengeWithLeaders, formatWhole } from '
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Avatar, Card, Column, EmptyState, ListRow, Row, RowCard, Text } from '../../../components/index.ts';
+import {
+  Avatar,
+  Card,
+  Column,
+  EmptyState,
+  ListRow,
+  Row,
+  RowCard,
+  Text,
+} from '../../../components/index.ts';
 import { radius, type Tone, useColors } from '../../../theme/index.ts';
 import { amountText } from '../words.ts';
 
 const PLINTH_TONES: Tone[] = ['warning', 'plan', 'success'];
 
-const nameOf = ({ displayName, isYou }: ChallengeStanding): string => (isYou ? `${displayName} (you)` : displayName);
+const nameOf = ({ displayName, isYou }: ChallengeStanding): string =>
+  isYou ? `${displayName} (you)` : displayName;
 
 function Plinth({ standing }: { standing: ChallengeStanding }): ReactNode {
   const { rank, displayName, progress, isYou } = standing;
@@ -17,12 +27,27 @@ function Plinth({ standing }: { standing: ChallengeStanding }): ReactNode {
   return (
     <Column accessible grow gap="xs" align="center">
       <Avatar name={displayName} tone={tone} size={rank === 1 ? 56 : 44} />
-      <Text variant="secondary" weight="semibold" color={isYou ? 'accent' : 'text'} align="center" numberOfLines={3} style={styles.name}>
+      <Text
+        variant="secondary"
+        weight="semibold"
+        color={isYou ? 'accent' : 'text'}
+        align="center"
+        numberOfLines={3}
+        style={styles.name}
+      >
         {nameOf(standing)}
       </Text>
-      <Column align="center" justify="center" style={[styles.plinth, { backgroundColor, minHeight: 108 - rank * 16 }]}>
-        <Text variant="subtitle" color={tone}>{rank}</Text>
-        <Text variant="caption" weight="semibold" color={tone}>{formatWhole(progress)}</Text>
+      <Column
+        align="center"
+        justify="center"
+        style={[styles.plinth, { backgroundColor, minHeight: 108 - rank * 16 }]}
+      >
+        <Text variant="subtitle" color={tone}>
+          {rank}
+        </Text>
+        <Text variant="caption" weight="semibold" color={tone}>
+          {formatWhole(progress)}
+        </Text>
       </Column>
     </Column>
   );
@@ -44,7 +69,9 @@ export function Standings({ challenge }: { challenge: ChallengeWithLeaders }): R
       {podium.length > 0 && (
         <Card>
           <Row align="flex-end">
-            {podium.map((standing, index) => <Plinth key={index} standing={standing} />)}
+            {podium.map((standing, index) => (
+              <Plinth key={index} standing={standing} />
+            ))}
           </Row>
         </Card>
       )}
@@ -56,8 +83,18 @@ export function Standings({ challenge }: { challenge: ChallengeWithLeaders }): R
             detail={amountText(standing.progress, metric)}
             start={
               <Row>
-                <Text weight="semibold" color={standing.isYou ? 'accent' : 'muted'} style={styles.rank}>{standing.rank}</Text>
-                <Avatar name={standing.displayName} tone={standing.isYou ? 'accent' : 'muted'} size={36} />
+                <Text
+                  weight="semibold"
+                  color={standing.isYou ? 'accent' : 'muted'}
+                  style={styles.rank}
+                >
+                  {standing.rank}
+                </Text>
+                <Avatar
+                  name={standing.displayName}
+                  tone={standing.isYou ? 'accent' : 'muted'}
+                  size={36}
+                />
               </Row>
             }
           />

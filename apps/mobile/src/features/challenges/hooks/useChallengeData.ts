@@ -1,9 +1,18 @@
 import { type Challenge, challengeProgress, challengeRoutes as routes } from '@stepwell/domain';
 import { useEffect, useMemo } from 'react';
-import { type Read, useLogs, useLogStore, useRead, useSession, useWrite, type Write } from '../../../hooks/index.ts';
+import {
+  type Read,
+  useLogs,
+  useLogStore,
+  useRead,
+  useSession,
+  useWrite,
+  type Write,
+} from '../../../hooks/index.ts';
 
 export const useChallengeList = (): Read<typeof routes.list> => useRead(routes.list);
-export const useChallenge = (id: string): Read<typeof routes.get> => useRead(routes.get, { params: { id } });
+export const useChallenge = (id: string): Read<typeof routes.get> =>
+  useRead(routes.get, { params: { id } });
 export const useCreateChallenge = (): Write<typeof routes.create> => useWrite(routes.create);
 export const useDeleteChallenge = (): Write<typeof routes.remove> => useWrite(routes.remove);
 export const useJoinChallenge = (): Write<typeof routes.join> => useWrite(routes.join);
@@ -22,7 +31,10 @@ export function useFreshRanks(): void {
   useEffect(
     () =>
       logs.versions.subscribe((now, before) => {
-        if (now.activity !== before.activity && logs.unsent().every(({ type, unsent }) => type !== 'activity' || unsent.refusal))
+        if (
+          now.activity !== before.activity &&
+          logs.unsent().every(({ type, unsent }) => type !== 'activity' || unsent.refusal)
+        )
           void session.refetch(routes.list.topic);
       }),
     [logs, session],

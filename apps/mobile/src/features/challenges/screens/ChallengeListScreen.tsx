@@ -20,7 +20,16 @@ function Groups({ challenges, isStaff }: { challenges: Challenge[]; isStaff: boo
 
   if (groups.length === 0)
     return (
-      <EmptyState icon={Trophy} color="calories" title="No challenges right now" text={isStaff ? 'Tap + to create one for the clinic’s members.' : 'When your clinic starts one, you can join it here.'} />
+      <EmptyState
+        icon={Trophy}
+        color="calories"
+        title="No challenges right now"
+        text={
+          isStaff
+            ? 'Tap + to create one for the clinic’s members.'
+            : 'When your clinic starts one, you can join it here.'
+        }
+      />
     );
   return groups.map(([title, group]) => (
     <Section key={title} title={title}>
@@ -33,7 +42,19 @@ export function ChallengeListScreen(): ReactNode {
   const isStaff = !useSession().member;
   const [isCreating, setCreating] = useState(false);
   return (
-    <Screen title="Challenges" actions={isStaff && <IconButton icon={Plus} label="New challenge" look="filled" onPress={() => setCreating(true)} />}>
+    <Screen
+      title="Challenges"
+      actions={
+        isStaff && (
+          <IconButton
+            icon={Plus}
+            label="New challenge"
+            look="filled"
+            onPress={() => setCreating(true)}
+          />
+        )
+      }
+    >
       <Loaded query={useChallengeList()} skeleton={[116, 116]}>
         {({ items }) => <Groups challenges={items} isStaff={isStaff} />}
       </Loaded>

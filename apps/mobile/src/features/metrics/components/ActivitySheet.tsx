@@ -7,17 +7,36 @@ import { useEntryForm } from '../hooks/useEntryForm.ts';
 import type { EntrySheetProps } from '../types.ts';
 import { EntrySheet } from './EntrySheet.tsx';
 
-const TypedActivity = z.object({ activityType: z.string(), minutes: typedNumber(), date: PlainDate });
+const TypedActivity = z.object({
+  activityType: z.string(),
+  minutes: typedNumber(),
+  date: PlainDate,
+});
 
 export function ActivitySheet(props: EntrySheetProps<'activity'>): ReactNode {
   const today = useToday();
   const { activityType = 'walking', minutes = '', date = today, steps } = props.entry ?? {};
   const schema = TypedActivity.transform(typed => ({ ...typed, steps }));
-  const form = useEntryForm('activity', props, schema, { activityType, minutes: String(minutes), date });
+  const form = useEntryForm('activity', props, schema, {
+    activityType,
+    minutes: String(minutes),
+    date,
+  });
   return (
     <EntrySheet what="activity" form={form} {...props}>
-      <ChoiceField<string> label="Activity" options={{ ...ACTIVITY_NAMES, [activityType]: activityName(activityType) }} {...form.field('activityType')} />
-      <NumberField label="Minutes" unit="min" step={5} placeholder="0" onSubmitEditing={form.submit} {...form.field('minutes')} />
+      <ChoiceField<string>
+        label="Activity"
+        options={{ ...ACTIVITY_NAMES, [activityType]: activityName(activityType) }}
+        {...form.field('activityType')}
+      />
+      <NumberField
+        label="Minutes"
+        unit="min"
+        step={5}
+        placeholder="0"
+        onSubmitEditing={form.submit}
+        {...form.field('minutes')}
+      />
       <DateField label="Date" max={today} {...form.field('date')} />
     </EntrySheet>
   );

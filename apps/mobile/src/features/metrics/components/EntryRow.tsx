@@ -11,7 +11,12 @@ interface EntryRowProps<T extends MetricType> {
   onOpen?: (entry: Entry<T>) => void;
 }
 
-export function EntryRow<T extends MetricType>({ tracker, entry, view, onOpen }: EntryRowProps<T>): ReactNode {
+export function EntryRow<T extends MetricType>({
+  tracker,
+  entry,
+  view,
+  onOpen,
+}: EntryRowProps<T>): ReactNode {
   const { amount, detail } = tracker.describe(entry, view);
   return (
     <ListRow

@@ -11,7 +11,14 @@ interface Props<T extends MetricType> extends EntrySheetProps<T> {
   children: ReactNode;
 }
 
-export function EntrySheet<T extends MetricType>({ what, form, entry, description, onClose, children }: Props<T>): ReactNode {
+export function EntrySheet<T extends MetricType>({
+  what,
+  form,
+  entry,
+  description,
+  onClose,
+  children,
+}: Props<T>): ReactNode {
   const footer = (
     <>
       <FailureBanner message={form.error} />
@@ -20,7 +27,12 @@ export function EntrySheet<T extends MetricType>({ what, form, entry, descriptio
     </>
   );
   return (
-    <Sheet title={`${entry ? 'Edit' : 'Log'} ${what}`} onClose={onClose} isDirty={form.isDirty} footer={footer}>
+    <Sheet
+      title={`${entry ? 'Edit' : 'Log'} ${what}`}
+      onClose={onClose}
+      isDirty={form.isDirty}
+      footer={footer}
+    >
       {children}
     </Sheet>
   );

@@ -1,10 +1,28 @@
-import { dayNumber, formatSigned, type Girth, GIRTH_MEASURE, GIRTH_NAMES, GIRTHS, measureFigure, type PlainDate, shortDate } from '@stepwell/domain';
+import {
+  dayNumber,
+  formatSigned,
+  type Girth,
+  GIRTH_MEASURE,
+  GIRTH_NAMES,
+  GIRTHS,
+  measureFigure,
+  type PlainDate,
+  shortDate,
+} from '@stepwell/domain';
 import { extent } from 'd3-array';
 import { scaleLinear } from 'd3-scale';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, G, Line, Polyline } from 'react-native-svg';
-import { Card, ChartLabel, Column, Figure, Segments, Text, useWidth } from '../../../components/index.ts';
+import {
+  Card,
+  ChartLabel,
+  Column,
+  Figure,
+  Segments,
+  Text,
+  useWidth,
+} from '../../../components/index.ts';
 import type { Entry } from '../../../hooks/index.ts';
 import { useColors } from '../../../theme/index.ts';
 import type { Viewpoint } from '../types.ts';
@@ -37,7 +55,15 @@ function GirthLine({ points, today }: { points: Point[]; today: PlainDate }): Re
         ))}
         <Polyline points={dots.join(' ')} fill="none" stroke={colors.bmi} strokeWidth={2.5} />
         {dots.map(([cx, cy], index) => (
-          <Circle key={index} cx={cx} cy={cy} r={4} fill={colors.card} stroke={colors.bmi} strokeWidth={2.5} />
+          <Circle
+            key={index}
+            cx={cx}
+            cy={cy}
+            r={4}
+            fill={colors.card}
+            stroke={colors.bmi}
+            strokeWidth={2.5}
+          />
         ))}
         {first === last ? (
           <ChartLabel x={x(dayNumber(last))} y={HEIGHT - 8} text={shortDate(last, today)} />
@@ -52,19 +78,29 @@ function GirthLine({ points, today }: { points: Point[]; today: PlainDate }): Re
   );
 }
 
-export function GirthChart({ entries, view }: { entries: Entry<'measurement'>[]; view: Viewpoint }): ReactNode {
+export function GirthChart({
+  entries,
+  view,
+}: {
+  entries: Entry<'measurement'>[];
+  view: Viewpoint;
+}): ReactNode {
   const [chosen, setChosen] = useState<Girth>();
   const measured = GIRTHS.filter(each => entries.some(entry => entry[each]));
   const girth = measured.find(each => each === chosen) ?? measured[0] ?? 'waistCm';
   const measure = GIRTH_MEASURE[view.units];
-  const points = entries.flatMap(({ date, [girth]: cm }) => (cm ? { date, cm, length: cm / measure.metricPerUnit } : []));
+  const points = entries.flatMap(({ date, [girth]: cm }) =>
+    cm ? { date, cm, length: cm / measure.metricPerUnit } : [],
+  );
   const [first, last] = [points[0], points.at(-1)];
   if (!first || !last) return null;
 
   return (
     <Card>
       <Column>
-        <Text variant="overline" color="muted">{GIRTH_NAMES[girth]}</Text>
+        <Text variant="overline" color="muted">
+          {GIRTH_NAMES[girth]}
+        </Text>
         <Figure variant="display" value={measureFigure(last.cm, measure)} unit={measure.unit} />
         <Text variant="secondary" color="muted">
           {first === last
@@ -74,7 +110,12 @@ export function GirthChart({ entries, view }: { entries: Entry<'measurement'>[];
       </Column>
       <GirthLine points={points} today={view.today} />
       {measured.length > 1 && (
-        <Segments<Girth> label="Measurement" options={Object.fromEntries(measured.map(each => [each, GIRTH_NAMES[each]]))} value={girth} onChange={setChosen} />
+        <Segments<Girth>
+          label="Measurement"
+          options={Object.fromEntries(measured.map(each => [each, GIRTH_NAMES[each]]))}
+          value={girth}
+          onChange={setChosen}
+        />
       )}
     </Card>
   );

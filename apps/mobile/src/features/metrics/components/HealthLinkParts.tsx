@@ -17,18 +17,31 @@ const STATUS_WORDS: Record<Status, string> = {
 
 function HealthLinkSheet({ status, onClose }: { status: Status; onClose: () => void }): ReactNode {
   const { healthStore } = usePorts();
-  const { turn, busy } = useHealthSwitch();
+  const { turn, busy } = useHealthSwitch(onClose);
   const isConnected = status === 'on' || status === 'failed';
   const footer = (
     <>
-      <Button text={isConnected ? 'Disconnect' : 'Connect'} look={isConnected ? 'danger' : 'filled'} busy={busy} onPress={() => turn(!isConnected)} />
-      {status !== 'off' && <Button text="Change permissions" look="grey" onPress={() => healthStore.openSettings()} />}
+      <Button
+        text={isConnected ? 'Disconnect' : 'Connect'}
+        look={isConnected ? 'danger' : 'filled'}
+        busy={busy}
+        onPress={() => turn(!isConnected)}
+      />
+      {status !== 'off' && (
+        <Button text="Change permissions" look="grey" onPress={() => healthStore.openSettings()} />
+      )}
     </>
   );
   return (
-    <Sheet title={healthStore.name} caption={STATUS_WORDS[status]} onClose={onClose} footer={footer}>
+    <Sheet
+      title={healthStore.name}
+      caption={STATUS_WORDS[status]}
+      onClose={onClose}
+      footer={footer}
+    >
       <Text variant="body">
-        Stepwell reads your steps and sleep from the last four weeks, and nothing else. They become entries that your care team can see and that you can edit or delete.
+        Stepwell reads your steps and sleep from the last four weeks, and nothing else. They become
+        entries that your care team can see and that you can edit or delete.
       </Text>
       {isConnected && <Text color="muted">Disconnecting keeps the entries that you have.</Text>}
     </Sheet>

@@ -1,4 +1,11 @@
-import { type Girth, GIRTH_MEASURE, GIRTH_NAMES, measureFigure, PlainDate, typedMeasure } from '@stepwell/domain';
+import {
+  type Girth,
+  GIRTH_MEASURE,
+  GIRTH_NAMES,
+  measureFigure,
+  PlainDate,
+  typedMeasure,
+} from '@stepwell/domain';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { DateField, NumberField, Row, Text } from '../../../components/index.ts';
@@ -12,14 +19,19 @@ const ROWS: Girth[][] = [['waistCm'], ['hipCm', 'chestCm'], ['armCm', 'thighCm']
 const BlankAsNull = z.string().transform(typed => typed.trim() || null);
 
 function forEachGirth<Value>(valueOf: (girth: Girth) => Value): Record<Girth, Value> {
-  return Object.fromEntries(ROWS.flat().map(girth => [girth, valueOf(girth)])) as Record<Girth, Value>;
+  return Object.fromEntries(ROWS.flat().map(girth => [girth, valueOf(girth)])) as Record<
+    Girth,
+    Value
+  >;
 }
 
 export function MeasurementSheet(props: EntrySheetProps<'measurement'>): ReactNode {
   const { entry } = props;
   const today = useToday();
   const measure = GIRTH_MEASURE[useUnits()];
-  const girths = forEachGirth(girth => BlankAsNull.pipe(typedMeasure(measure, entry?.[girth]).nullable()));
+  const girths = forEachGirth(girth =>
+    BlankAsNull.pipe(typedMeasure(measure, entry?.[girth]).nullable()),
+  );
   const form = useEntryForm('measurement', props, z.object({ ...girths, date: PlainDate }), {
     ...forEachGirth(girth => (entry?.[girth] ? measureFigure(entry[girth], measure) : '')),
     date: entry?.date ?? today,
@@ -30,7 +42,13 @@ export function MeasurementSheet(props: EntrySheetProps<'measurement'>): ReactNo
       {ROWS.map(row => (
         <Row key={row[0]} gap="md" align="flex-start">
           {row.map(girth => (
-            <NumberField key={girth} label={GIRTH_NAMES[girth]} unit={measure.unit} grow {...form.field(girth)} />
+            <NumberField
+              key={girth}
+              label={GIRTH_NAMES[girth]}
+              unit={measure.unit}
+              grow
+              {...form.field(girth)}
+            />
           ))}
         </Row>
       ))}

@@ -13,7 +13,16 @@ export function MiniBars({ days, color }: { days: MetricDay[]; color: ColorName 
   return (
     <Row aria-hidden gap="xs" align="flex-end" style={{ height: TALLEST }}>
       {days.map(({ date, total }, index) => (
-        <View key={date} style={{ flex: 1, height: Math.max(SHORTEST, (total / most) * TALLEST), borderRadius: 3, backgroundColor, opacity: index === days.length - 1 ? 1 : 0.35 }} />
+        <View
+          key={date}
+          style={{
+            flex: 1,
+            height: Math.max(SHORTEST, (total / most) * TALLEST),
+            borderRadius: 3,
+            backgroundColor,
+            opacity: index === days.length - 1 ? 1 : 0.35,
+          }}
+        />
       ))}
     </Row>
   );

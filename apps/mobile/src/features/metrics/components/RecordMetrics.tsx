@@ -9,7 +9,10 @@ import { EntryRow } from './EntryRow.tsx';
 
 const DAYS_AT_FIRST = 90;
 
-function RecordTracker<T extends MetricType>({ member, tracker }: OfMember & { tracker: Tracker<T> }): ReactNode {
+function RecordTracker<T extends MetricType>({
+  member,
+  tracker,
+}: OfMember & { tracker: Tracker<T> }): ReactNode {
   const { type, title, noun, includes = Boolean } = tracker;
   const view = { ...momentIn(useMoment().now, member.timeZone), units: useUnits() };
   const { from } = lastDays(DAYS_AT_FIRST, view.today);
@@ -17,13 +20,23 @@ function RecordTracker<T extends MetricType>({ member, tracker }: OfMember & { t
   return (
     <Section
       title={isWhole ? title : `${title} · Last ${DAYS_AT_FIRST} days`}
-      action={!isWhole && <LinkButton text="See all" label={`See all ${noun}`} onPress={() => setWhole(true)} />}
+      action={
+        !isWhole && (
+          <LinkButton text="See all" label={`See all ${noun}`} onPress={() => setWhole(true)} />
+        )
+      }
     >
       <Loaded query={useMemberLogs(member.userId, type, isWhole ? {} : { from })}>
         {logs => (
           <>
             {logs.some(includes) && tracker.chart(logs, view)}
-            <LatestRows items={logs.filter(includes)} noun={noun} renderRow={entry => <EntryRow key={entry.id} tracker={tracker} entry={entry} view={view} />} />
+            <LatestRows
+              items={logs.filter(includes)}
+              noun={noun}
+              renderRow={entry => (
+                <EntryRow key={entry.id} tracker={tracker} entry={entry} view={view} />
+              )}
+            />
           </>
         )}
       </Loaded>

@@ -1,4 +1,12 @@
-import { ClockTime, dateIn, minutesCovered, PlainDate, sleepEndingOn, sleepText, wallClock } from '@stepwell/domain';
+import {
+  ClockTime,
+  dateIn,
+  minutesCovered,
+  PlainDate,
+  sleepEndingOn,
+  sleepText,
+  wallClock,
+} from '@stepwell/domain';
 import Moon from 'lucide-react-native/icons/moon';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
@@ -20,7 +28,9 @@ export function SleepSheet(props: EntrySheetProps<'sleep'>): ReactNode {
   // Saved unchanged, a night from the health store still leaves out its time awake.
   const schema = z
     .object({ start: ClockTime, end: ClockTime, date: PlainDate })
-    .transform(typed => (entry && shallow(typed, initial) ? entry : sleepEndingOn(typed.date, typed, timeZone)));
+    .transform(typed =>
+      entry && shallow(typed, initial) ? entry : sleepEndingOn(typed.date, typed, timeZone),
+    );
   const form = useEntryForm('sleep', props, schema, initial);
   const { data: sleep } = schema.safeParse(form.values);
 
@@ -31,7 +41,14 @@ export function SleepSheet(props: EntrySheetProps<'sleep'>): ReactNode {
         <TimeField label="Woke up" grow {...form.field('end')} />
       </Row>
       <DateField label="Day you woke up" max={today} {...form.field('date')} />
-      {sleep && <Banner tone="plan" icon={Moon} title={sleepText(minutesCovered([sleep]))} text="from start to end" />}
+      {sleep && (
+        <Banner
+          tone="plan"
+          icon={Moon}
+          title={sleepText(minutesCovered([sleep]))}
+          text="from start to end"
+        />
+      )}
     </EntrySheet>
   );
 }

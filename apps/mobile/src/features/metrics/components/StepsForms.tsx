@@ -12,7 +12,9 @@ const TypedSteps = z.object({ steps: typedNumber({ thousands: true }).pipe(StepC
 
 function useHintFor(date: PlainDate): string {
   const logged = useLog('activity', dailyStepsLog(date, 0, 'manual').id)?.steps;
-  return logged ? `This replaces the ${countOf(logged, 'step')} logged so far.` : 'Enter the total for the day.';
+  return logged
+    ? `This replaces the ${countOf(logged, 'step')} logged so far.`
+    : 'Enter the total for the day.';
 }
 
 export function StepsSheet(props: EntrySheetProps<'activity'>): ReactNode {
@@ -21,12 +23,23 @@ export function StepsSheet(props: EntrySheetProps<'activity'>): ReactNode {
   const schema = TypedSteps.extend({ date: PlainDate }).transform(({ steps, date }) =>
     entry ? { ...entry, steps, source: 'manual' as const } : dailyStepsLog(date, steps, 'manual'),
   );
-  const form = useEntryForm('activity', props, schema, { steps: String(entry?.steps ?? ''), date: today });
+  const form = useEntryForm('activity', props, schema, {
+    steps: String(entry?.steps ?? ''),
+    date: today,
+  });
   const hint = useHintFor(form.values.date);
   return (
     <EntrySheet what="steps" form={form} {...props}>
       {entry && <Text color="muted">{description}</Text>}
-      <NumberField label="Steps" unit="steps" inputMode="numeric" hint={entry ? undefined : hint} autoFocus={!entry} onSubmitEditing={form.submit} {...form.field('steps')} />
+      <NumberField
+        label="Steps"
+        unit="steps"
+        inputMode="numeric"
+        hint={entry ? undefined : hint}
+        autoFocus={!entry}
+        onSubmitEditing={form.submit}
+        {...form.field('steps')}
+      />
       {!entry && <DateField label="Date" max={today} {...form.field('date')} />}
     </EntrySheet>
   );
@@ -44,7 +57,14 @@ export function TodayStepsForm(): ReactNode {
   const form = useEntryForm('activity', { onClose }, schema, { steps: '' });
   return (
     <Card>
-      <NumberField label="Steps today" unit="steps" inputMode="numeric" hint={useHintFor(today)} onSubmitEditing={form.submit} {...form.field('steps')} />
+      <NumberField
+        label="Steps today"
+        unit="steps"
+        inputMode="numeric"
+        hint={useHintFor(today)}
+        onSubmitEditing={form.submit}
+        {...form.field('steps')}
+      />
       <Button text="Save steps" onPress={form.submit} />
     </Card>
   );

@@ -8,5 +8,9 @@ interface TargetTagProps {
 }
 
 export function TargetTag({ left, textOf }: TargetTagProps): ReactNode {
-  return left > 0 ? <Tag tone="success" text={`${textOf(left)} to go`} /> : <Tag tone="success" icon={Check} text="Target reached" />;
+  return left > 0 ? (
+    <Tag tone="success" text={`${textOf(left)} to go`} />
+  ) : (
+    <Tag tone="success" icon={Check} text="Target reached" />
+  );
 }

@@ -1,7 +1,17 @@
 import { lastDays, type MetricType } from '@stepwell/domain';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
-import { Button, Card, EmptyState, type FrameProps, IconButton, LinkButton, RowCard, Screen, Section } from '../../../components/index.ts';
+import {
+  Button,
+  Card,
+  EmptyState,
+  type FrameProps,
+  IconButton,
+  LinkButton,
+  RowCard,
+  Screen,
+  Section,
+} from '../../../components/index.ts';
 import { useLogs } from '../../../hooks/index.ts';
 import { useEntrySheet, useNewest, useViewpoint } from '../hooks/useTracker.tsx';
 import type { Tracker } from '../types.ts';
@@ -16,7 +26,12 @@ interface TrackerPageProps<T extends MetricType> extends FrameProps {
   belowChart?: ReactNode;
 }
 
-export function TrackerPage<T extends MetricType>({ tracker, belowChart, children, ...frame }: TrackerPageProps<T>): ReactNode {
+export function TrackerPage<T extends MetricType>({
+  tracker,
+  belowChart,
+  children,
+  ...frame
+}: TrackerPageProps<T>): ReactNode {
   const { icon, color, noun, chartDays } = tracker;
   const view = useViewpoint();
   const [rows, setRows] = useState(ROWS_AT_FIRST);
@@ -25,7 +40,10 @@ export function TrackerPage<T extends MetricType>({ tracker, belowChart, childre
   const { open, sheet } = useEntrySheet(tracker);
 
   return (
-    <Screen {...frame} actions={<IconButton icon={Plus} label={tracker.action} look="filled" onPress={open} />}>
+    <Screen
+      {...frame}
+      actions={<IconButton icon={Plus} label={tracker.action} look="filled" onPress={open} />}
+    >
       {children}
       {tracker.chart(charted, view)}
       {belowChart}
@@ -42,7 +60,12 @@ export function TrackerPage<T extends MetricType>({ tracker, belowChart, childre
               <EntryRow key={entry.id} tracker={tracker} entry={entry} view={view} onOpen={open} />
             ))}
           </RowCard>
-          {newest.length > rows && <LinkButton text={`Show earlier ${noun}`} onPress={() => setRows(rows + ROWS_EACH_TIME)} />}
+          {newest.length > rows && (
+            <LinkButton
+              text={`Show earlier ${noun}`}
+              onPress={() => setRows(rows + ROWS_EACH_TIME)}
+            />
+          )}
         </Section>
       )}
       {sheet}

@@ -1,11 +1,18 @@
-import { measureFigure, measureText, toStoredAmount, totalWaterMl, type Units, WATER_MEASURE } from '@stepwell/domain';
+import {
+  measureFigure,
+  measureText,
+  toStoredAmount,
+  totalWaterMl,
+  type Units,
+  WATER_MEASURE,
+} from '@stepwell/domain';
 import { type ReactNode, useId } from 'react';
 import Svg, { ClipPath, Defs, Path } from 'react-native-svg';
 import { Button, Card, Column, Figure, Row, Text, toast } from '../../../components/index.ts';
 import { newId, useLogs, useLogStore, useToday, useUnits } from '../../../hooks/index.ts';
 import { present } from '../../../services/present.ts';
 import { pale, useColors } from '../../../theme/index.ts';
-import { usePlanTargets } from '../../plans/hooks/usePlanTargets.ts';
+import { useTodaysTargets } from '../hooks/useTodaysTargets.ts';
 import { TargetTag } from './TargetTag.tsx';
 
 const QUICK_AMOUNTS: Record<Units, number[]> = { metric: [250, 500], imperial: [8, 16] };
@@ -25,7 +32,13 @@ function Tumbler({ share }: { share: number }): ReactNode {
         </ClipPath>
       </Defs>
       <Path d={TUMBLER} fill={pale(water)} stroke={water} strokeWidth={2.5} />
-      {share > 0 && <Path d={`M0 ${level}q22 -7 44 0t44 0V${EMPTY_Y}H0Z`} fill={water} clipPath={`url(#${inside})`} />}
+      {share > 0 && (
+        <Path
+          d={`M0 ${level}q22 -7 44 0t44 0V${EMPTY_Y}H0Z`}
+          fill={water}
+          clipPath={`url(#${inside})`}
+        />
+      )}
     </Svg>
   );
 }
@@ -36,12 +49,14 @@ export function WaterToday(): ReactNode {
   const units = useUnits();
   const measure = WATER_MEASURE[units];
   const total = totalWaterMl(useLogs('water', { from: today, to: today }));
-  const target = usePlanTargets(today)?.waterTargetMl;
+  const target = useTodaysTargets()?.waterTargetMl;
 
   const add = (ml: number): void => {
     const id = newId();
     logs.save('water', id, { date: present().today, ml });
-    toast(`Added ${measureText(ml, measure)}`, { action: { text: 'Undo', onPress: () => logs.remove('water', id) } });
+    toast(`Added ${measureText(ml, measure)}`, {
+      action: { text: 'Undo', onPress: () => logs.remove('water', id) },
+    });
   };
 
   return (
@@ -50,7 +65,9 @@ export function WaterToday(): ReactNode {
         {/* With no target the glass only says whether there is any water. */}
         <Tumbler share={target ? total / target : Math.sign(total) / 2} />
         <Column grow gap="xs" align="flex-start">
-          <Text variant="overline" color="muted">Today</Text>
+          <Text variant="overline" color="muted">
+            Today
+          </Text>
           <Figure variant="display" value={measureFigure(total, measure)} unit={measure.unit} />
           {!!target && (
             <>
@@ -62,7 +79,13 @@ export function WaterToday(): ReactNode {
       </Row>
       <Row gap="md">
         {QUICK_AMOUNTS[units].map((amount, index) => (
-          <Button key={amount} text={`+${amount} ${measure.unit}`} look={index === 0 ? 'filled' : 'tinted'} grow onPress={() => add(toStoredAmount(amount, measure))} />
+          <Button
+            key={amount}
+            text={`+${amount} ${measure.unit}`}
+            look={index === 0 ? 'filled' : 'tinted'}
+            grow
+            onPress={() => add(toStoredAmount(amount, measure))}
+          />
         ))}
       </Row>
     </Card>

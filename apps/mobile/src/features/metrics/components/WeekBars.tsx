@@ -22,7 +22,13 @@ interface WeekBarsProps {
   textOf: (total: number) => string;
 }
 
-export function WeekBars({ days, color, summary = 'Average', figureOf, textOf }: WeekBarsProps): ReactNode {
+export function WeekBars({
+  days,
+  color,
+  summary = 'Average',
+  figureOf,
+  textOf,
+}: WeekBarsProps): ReactNode {
   const colors = useColors();
   const [width, onLayout] = useWidth();
   const logged = days.map(({ total }) => total).filter(Boolean);
@@ -35,10 +41,20 @@ export function WeekBars({ days, color, summary = 'Average', figureOf, textOf }:
         <Text variant="heading">Last 7 days</Text>
         <Text variant="secondary" color="muted">
           {overall ? `${summary} ` : 'Nothing logged'}
-          {!!overall && <Text variant="secondary" weight="semibold">{textOf(Math.round(overall))}</Text>}
+          {!!overall && (
+            <Text variant="secondary" weight="semibold">
+              {textOf(Math.round(overall))}
+            </Text>
+          )}
         </Text>
       </Row>
-      <View accessible role="img" aria-label={spoken.join(', ')} onLayout={onLayout} style={{ height: HEIGHT }}>
+      <View
+        accessible
+        role="img"
+        aria-label={spoken.join(', ')}
+        onLayout={onLayout}
+        style={{ height: HEIGHT }}
+      >
         <Svg width={width} height={HEIGHT} style={{ position: 'absolute' }}>
           {days.map(({ date, total }, index) => {
             const isToday = index === days.length - 1;
@@ -46,10 +62,26 @@ export function WeekBars({ days, color, summary = 'Average', figureOf, textOf }:
             const height = total && Math.max(BAR.width, (total / Math.max(...logged)) * TALLEST);
             return (
               <G key={date}>
-                <ChartLabel x={x} y={8} text={figureOf(total)} color={isToday ? 'text' : undefined} />
+                <ChartLabel
+                  x={x}
+                  y={8}
+                  text={figureOf(total)}
+                  color={isToday ? 'text' : undefined}
+                />
                 <Rect {...BAR} x={x - BAR.rx} y={TOP} height={TALLEST} fill={colors.fill} />
-                <Rect {...BAR} x={x - BAR.rx} y={TOP + TALLEST - height} height={height} fill={colors[isToday ? 'brand' : color]} />
-                <ChartLabel x={x} y={HEIGHT - 8} text={isToday ? 'Today' : formatDate(date, 'EEE')} color={isToday ? 'accent' : undefined} />
+                <Rect
+                  {...BAR}
+                  x={x - BAR.rx}
+                  y={TOP + TALLEST - height}
+                  height={height}
+                  fill={colors[isToday ? 'brand' : color]}
+                />
+                <ChartLabel
+                  x={x}
+                  y={HEIGHT - 8}
+                  text={isToday ? 'Today' : formatDate(date, 'EEE')}
+                  color={isToday ? 'accent' : undefined}
+                />
               </G>
             );
           })}

@@ -19,7 +19,10 @@ export function useHealthLink(): HealthLink | undefined {
   }).data;
 }
 
-export function useHealthSwitch(): { turn: (on: boolean) => void; busy: boolean } {
+export function useHealthSwitch(onTurned: () => void): {
+  turn: (on: boolean) => void;
+  busy: boolean;
+} {
   const { healthStore } = usePorts();
   const session = useSession();
   const member = useMemberData();
@@ -29,6 +32,7 @@ export function useHealthSwitch(): { turn: (on: boolean) => void; busy: boolean 
       setHealthConnected(member, on);
       await session.refetch(TOPIC);
     },
+    onSuccess: onTurned,
     onError: () => toast(`${healthStore.name} did not answer. Try again.`, { tone: 'danger' }),
   });
   return { turn: mutate, busy: isPending };

@@ -17,7 +17,10 @@ export function useNewest<T extends MetricType>(
   count: number,
 ): Entry<T>[] {
   const logs = useLogs(type, { last: includes ? SHARED_REACH + count * 7 : count });
-  return logs.filter(includes ?? Boolean).slice(-count).reverse();
+  return logs
+    .filter(includes ?? Boolean)
+    .slice(-count)
+    .reverse();
 }
 
 /** `open` shows the tracker's sheet, for this entry or for a new one. */

@@ -7,11 +7,26 @@ import { WaterToday } from '../components/WaterToday.tsx';
 import { activity, measurements, sleep, water } from '../trackers.tsx';
 import type { Tracker } from '../types.ts';
 
-const TABS = Object.fromEntries([measurements, water, sleep, activity].map(({ type, title }) => [type, title]));
+const TABS = Object.fromEntries(
+  [measurements, water, sleep, activity].map(({ type, title }) => [type, title]),
+);
 
-function MetricsTab<T extends MetricType>({ tracker, children }: { tracker: Tracker<T>; children?: ReactNode }): ReactNode {
+function MetricsTab<T extends MetricType>({
+  tracker,
+  children,
+}: {
+  tracker: Tracker<T>;
+  children?: ReactNode;
+}): ReactNode {
   const navigator = useNavigator();
-  const tabs = <Segments<MetricType> label="Metrics" options={TABS} value={tracker.type} onChange={tab => navigator.setParams({ tab })} />;
+  const tabs = (
+    <Segments<MetricType>
+      label="Metrics"
+      options={TABS}
+      value={tracker.type}
+      onChange={tab => navigator.setParams({ tab })}
+    />
+  );
   return (
     <TrackerPage title="Metrics" header={tabs} tracker={tracker}>
       {children}

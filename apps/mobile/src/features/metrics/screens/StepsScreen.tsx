@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Card, RowCard, Text } from '../../../components/index.ts';
 import { useLogs, useMoment } from '../../../hooks/index.ts';
 import { StepChallenges } from '../../challenges/components/ChallengeLinks.tsx';
-import { usePlanTargets } from '../../plans/hooks/usePlanTargets.ts';
+import { useTodaysTargets } from '../hooks/useTodaysTargets.ts';
 import { HealthLinkRow } from '../components/HealthLinkParts.tsx';
 import { StepArc } from '../components/StepArc.tsx';
 import { TodayStepsForm } from '../components/StepsForms.tsx';
@@ -17,16 +17,22 @@ export function StepsScreen(): ReactNode {
   const link = useHealthLink();
   const logs = useLogs('activity', lastDays(1, today));
   const total = stepsOfDay(logs);
-  const target = usePlanTargets(today)?.stepTarget;
+  const target = useTodaysTargets()?.stepTarget;
   const reading = logs.find(log => log.source === 'health_store' && log.steps === total);
 
   return (
     <TrackerPage title="Steps" tracker={steps} belowChart={<StepChallenges />}>
       <Card>
         <StepArc share={target ? Math.min(1, total / target) : undefined}>
-          <Text variant="overline" color="muted">Today</Text>
-          <Text variant="hero" maxFontSizeMultiplier={1.1}>{formatWhole(total)}</Text>
-          <Text color="muted" maxFontSizeMultiplier={1.4}>{target ? `of ${formatWhole(target)} steps` : 'steps'}</Text>
+          <Text variant="overline" color="muted">
+            Today
+          </Text>
+          <Text variant="hero" maxFontSizeMultiplier={1.1}>
+            {formatWhole(total)}
+          </Text>
+          <Text color="muted" maxFontSizeMultiplier={1.4}>
+            {target ? `of ${formatWhole(target)} steps` : 'steps'}
+          </Text>
           {!!target && <TargetTag left={target - total} textOf={formatWhole} />}
         </StepArc>
         {reading && (
@@ -37,7 +43,7 @@ export function StepsScreen(): ReactNode {
       </Card>
       {link && !link.countedAt && (
         <>
-          <TodayStepsForm key={total} />
+          <TodayStepsForm />
           {link.status !== 'absent' && (
             <RowCard>
               <HealthLinkRow />
