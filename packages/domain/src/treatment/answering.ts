@@ -52,7 +52,10 @@ export function doseToAnswer(
   return plusDays(current.dueDate, current.frequencyDays) < moment.today ? unscheduled : current;
 }
 
-/** A dose that was taken before a change, and is logged only after it, keeps the earlier amount. */
+/**
+ * The version that a new answer to `dose` records. An extra has the amount in force when it was
+ * taken, and so has a dose that was taken before a change but is logged after it.
+ */
 export function versionTaken(
   dose: Dose,
   versions: readonly Prescription[],
@@ -61,6 +64,7 @@ export function versionTaken(
 ): Prescription | undefined {
   const shown = versions.find(({ id }) => id === dose.prescriptionId);
   const inForce = prescriptionAt(versions, takenAt);
+  if (dose.status === 'taken') return inForce ?? shown;
   const wasEarly = dateIn(takenAt, timeZone) < dose.dueDate;
   const changedSince = shown && inForce?.status === 'active' && inForce.version < shown.version;
   return changedSince && !wasEarly ? inForce : shown;

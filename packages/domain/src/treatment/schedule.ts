@@ -4,10 +4,12 @@ import { Id } from '../api/index.ts';
 import type { Log } from '../logs/registry.ts';
 import type { Prescription } from '../prescribing/prescription.ts';
 import type { ZoneChange } from '../profile/index.ts';
-import { Instant, PlainDate } from '../time/index.ts';
+import { Instant, PlainDate, plusDays } from '../time/index.ts';
 import { doseDays, type DoseSpan } from './doseDays.ts';
 import { doseTimeHistory, dueAtOn, missedAt } from './doseTimes.ts';
 import { answeredDate } from './logs.ts';
+
+const MOST_DAYS_EARLY = 100;
 
 export const Dose = z.object({
   /** The id of the member's record, or `due:DATE` while there is none. */
@@ -98,6 +100,16 @@ export function doseSchedule(
     [...answered, ...fallenDue, ...upcoming],
     ({ dueDate, takenAt }) => dueDate + (takenAt ?? ''),
   );
+}
+
+/** An answer is filed under the day that it was taken, which can be a whole interval before it is due. */
+export function earliestAnswerDay(dueDate: PlainDate): PlainDate {
+  return plusDays(dueDate, -MOST_DAYS_EARLY);
+}
+
+/** Those that are answered or have fallen due. */
+export function pastDoses(doses: readonly Dose[], now: Instant): Dose[] {
+  return doses.filter(({ status, dueAt }) => status !== 'due' || dueAt <= now);
 }
 
 export type TakenDose = Dose & { takenAt: Instant };

@@ -1,0 +1,6 @@
+import { doseReminderOf, type LogFields } from '@stepwell/domain';
+import { useLogs } from '../../../hooks/index.ts';
+
+export function useDoseReminder(): LogFields<'reminder'> {
+  return doseReminderOf(useLogs('reminder'));
+}

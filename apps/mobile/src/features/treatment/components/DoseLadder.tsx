@@ -1,0 +1,105 @@
+import { type DoseStep, doseSteps, shortDate } from '@stepwell/domain';
+import Lock from 'lucide-react-native/icons/lock';
+import { type ReactNode, useRef } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Card, Column, Icon, Text } from '../../../components/index.ts';
+import { radius, space, themedStyles } from '../../../theme/index.ts';
+import type { Treatment } from '../hooks/useTreatment.ts';
+
+const TALLEST = 96;
+const LOWEST = 44;
+
+/** Milligrams compare only within one medicine. */
+function heightOf({ medicine, doseMg }: DoseStep, steps: DoseStep[]): number {
+  const amounts = steps.filter(step => step.medicine === medicine).map(step => step.doseMg);
+  return LOWEST + ((TALLEST - LOWEST) * doseMg) / Math.max(...amounts);
+}
+
+/** The steps so far. The next has no amount and is drawn no taller, so it promises no increase. */
+export function DoseLadder({
+  treatment: { versions, moment, current },
+}: {
+  treatment: Treatment;
+}): ReactNode {
+  const styles = useStyles();
+  const ladder = useRef<ScrollView>(null);
+  const steps = doseSteps(versions, moment.now);
+  const latest = steps.at(-1);
+  if (!latest) return null;
+  const hasSwitched = steps.some(({ medicine }) => medicine !== latest.medicine);
+  const goesOn = current?.status !== 'ended';
+
+  return (
+    <Card>
+      <Text variant="overline" color="muted" role="heading" aria-level={2}>
+        Your dose steps
+      </Text>
+      <ScrollView
+        ref={ladder}
+        horizontal
+        tabIndex={0}
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.ladder}
+        onContentSizeChange={() => ladder.current?.scrollToEnd({ animated: false })}
+      >
+        {steps.map((step, index) => {
+          const isNow = step.until === null;
+          const color = isNow ? 'onButton' : 'accent';
+          return (
+            <View
+              key={index}
+              accessible
+              style={[
+                styles.step,
+                isNow ? styles.now : styles.past,
+                { minHeight: heightOf(step, steps) },
+              ]}
+            >
+              {isNow && (
+                <Text variant="overline" color={color}>
+                  Now
+                </Text>
+              )}
+              <Column style={styles.foot}>
+                {hasSwitched && (
+                  <Text variant="tiny" color={color}>
+                    {step.medicine}
+                  </Text>
+                )}
+                <Text variant="label" weight="semibold" color={color}>{`${step.doseMg} mg`}</Text>
+                <Text variant="caption" color={color}>
+                  {shortDate(step.from, moment.today)}
+                </Text>
+              </Column>
+            </View>
+          );
+        })}
+        {goesOn && (
+          <View
+            accessible
+            style={[styles.step, styles.next, { minHeight: heightOf(latest, steps) }]}
+          >
+            {heightOf(latest, steps) === TALLEST && <Icon icon={Lock} color="muted" size={14} />}
+            <Text variant="tiny" color="muted" style={styles.foot}>
+              {'Your doctor\ndecides'}
+            </Text>
+          </View>
+        )}
+      </ScrollView>
+      {goesOn && (
+        <Text variant="secondary" color="muted">
+          Your dose changes only when your doctor changes it.
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  ladder: { flexGrow: 1, alignItems: 'flex-end', gap: 6 },
+  step: { flexGrow: 1, minWidth: 68, padding: space.sm, borderRadius: radius.input },
+  past: { backgroundColor: colors.accentTint },
+  now: { backgroundColor: colors.button },
+  next: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.faint },
+  foot: { marginTop: 'auto' },
+}));

@@ -1,0 +1,48 @@
+import {
+  dayAndTime,
+  type Dose,
+  doseText,
+  formatDate,
+  type Instant,
+  intervalText,
+  type Moment,
+  type Prescription,
+  productFor,
+  takenDoses,
+} from '@stepwell/domain';
+import Pill from 'lucide-react-native/icons/pill';
+import Syringe from 'lucide-react-native/icons/syringe';
+import type { Glyph } from '../../../components/index.ts';
+
+type Medicine = Pick<Prescription, 'medicine' | 'frequencyDays'>;
+
+export function isTablet(medicine: Medicine): boolean {
+  return productFor(medicine)?.route === 'tablet';
+}
+
+export function medicineIcon(medicine: Medicine): Glyph {
+  return isTablet(medicine) ? Pill : Syringe;
+}
+
+/** For the middle of a sentence: "today at 09:05" or "Thu 7 Jan at 09:05". */
+export function whenText(instant: Instant, moment: Moment): string {
+  return dayAndTime(instant, moment)
+    .replace(/^(Today|Yesterday|Tomorrow)/, day => day.toLowerCase())
+    .replace(', ', ' at ');
+}
+
+export function lastTakenText(doses: readonly Dose[], moment: Moment): string {
+  const last = takenDoses(doses).at(-1);
+  return last ? `Last taken ${whenText(last.takenAt, moment)}` : 'No dose logged yet';
+}
+
+/** "Every 7 days, on Thursdays" */
+export function rhythmText({ frequencyDays, firstDoseOn }: Prescription): string {
+  const interval = intervalText(frequencyDays).replace('e', 'E');
+  return frequencyDays % 7 === 0 ? `${interval}, on ${formatDate(firstDoseOn, 'EEEE')}s` : interval;
+}
+
+/** "Wegovy 0.5 mg", "Paused" or "Ended" */
+export function termsText(version: Prescription): string {
+  return { active: doseText(version), paused: 'Paused', ended: 'Ended' }[version.status];
+}
