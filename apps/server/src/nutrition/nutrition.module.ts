@@ -1,4 +1,14 @@
 import { Module } from '@nestjs/common';
+import { TypeOrmModule } from '@nestjs/typeorm';
+import { LogsModule } from '../logs/logs.module.ts';
+import { ProfileModule } from '../profile/profile.module.ts';
+import { DiaryService } from './diary.service.ts';
+import { DiaryCommentEntity } from './diaryComment.entity.ts';
+import { NutritionController } from './nutrition.controller.ts';
 
-@Module({})
+@Module({
+  imports: [TypeOrmModule.forFeature([DiaryCommentEntity]), LogsModule, ProfileModule],
+  controllers: [NutritionController],
+  providers: [DiaryService],
+})
 export class NutritionModule {}
