@@ -35,7 +35,10 @@ export class DiaryService {
   }
 
   comments(memberId: string): Promise<DiaryComment[]> {
-    return this.db.manager.find(DiaryCommentEntity, { where: { memberId }, order: { createdAt: 'ASC' } });
+    return this.db.manager.find(DiaryCommentEntity, {
+      where: { memberId },
+      order: { createdAt: 'ASC' },
+    });
   }
 
   comment(coach: Actor, memberId: string, { id, date, text }: NewDiaryComment): Promise<void> {

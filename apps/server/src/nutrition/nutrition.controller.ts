@@ -26,7 +26,9 @@ export class NutritionController {
 
   @Serves(routes.comments)
   @Access('member', 'doctor', 'coach')
-  async comments(@Input() { params }: Received<typeof routes.comments>): Promise<List<DiaryComment>> {
+  async comments(
+    @Input() { params }: Received<typeof routes.comments>,
+  ): Promise<List<DiaryComment>> {
     return wholeList(await this.diary.comments(params.id));
   }
 

@@ -34,12 +34,15 @@ const RULED_OUT = {
   nut_free: ['Chocolate almonds', 'Almonds'],
 };
 
-it.each(Object.entries(FOOD_PREF_NAMES))('holds back what is not %s, however written', (pref, asShown) => {
-  const [from, to] = RULED_OUT[pref];
-  expect(offered(named(from), [])).toContain(to);
-  expect(offered(named(from), [pref])).not.toContain(to);
-  expect(offered(named(from), [asShown])).not.toContain(to);
-});
+it.each(Object.entries(FOOD_PREF_NAMES))(
+  'holds back what is not %s, however written',
+  (pref, asShown) => {
+    const [from, to] = RULED_OUT[pref];
+    expect(offered(named(from), [])).toContain(to);
+    expect(offered(named(from), [pref])).not.toContain(to);
+    expect(offered(named(from), [asShown])).not.toContain(to);
+  },
+);
 
 it('still offers what suits, and ignores a preference that it does not know', () => {
   expect(offered(named('Hamburger'), ['vegetarian', 'no coriander'])).toEqual(['Veggie burger']);

@@ -7,7 +7,12 @@ import { foodAsEaten, kcalBalanceText, mealTotals, mealValues, nutrientsIn } fro
 const food = { id: 'stew', name: 'Stew', kcalPer100g: 200, proteinG: 10.1, carbsG: 20, fatG: 8 };
 
 it('takes each nutrient as its value per 100 g times grams over 100', () => {
-  expect(nutrientsIn({ food, grams: 150 })).toEqual({ kcal: 300, protein: 15.15, carbs: 30, fat: 12 });
+  expect(nutrientsIn({ food, grams: 150 })).toEqual({
+    kcal: 300,
+    protein: 15.15,
+    carbs: 30,
+    fat: 12,
+  });
 });
 
 it('adds up a day, and an empty day to nothing', () => {

@@ -1,0 +1,96 @@
+import { type Food, kcalText, usualGrams } from '@stepwell/domain';
+import Search from 'lucide-react-native/icons/search';
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactNode } from 'react';
+import {
+  EmptyState,
+  LatestRows,
+  LinkButton,
+  ListRow,
+  RowCard,
+  Section,
+  SyncMark,
+} from '../../../components/index.ts';
+import { useLog, useLogs } from '../../../hooks/index.ts';
+import { useRecentHelpings } from '../hooks/useFoods.ts';
+
+export type PickFood = (foodId: string, grams: number) => void;
+
+interface FoodRowProps {
+  food: Food;
+  grams?: number;
+  onPick: PickFood;
+}
+
+function FoodRow({ food, grams = usualGrams(food), onPick }: FoodRowProps): ReactNode {
+  return (
+    <ListRow
+      title={food.name}
+      detail={`${kcalText(food.kcalPer100g)} per 100 g`}
+      footer={<SyncMark entry={useLog('food', food.id)} />}
+      onPress={() => onPick(food.id, grams)}
+    />
+  );
+}
+
+interface ListProps {
+  onPick: PickFood;
+  onCreate: () => void;
+}
+
+export function FoundFoods({
+  title,
+  foods,
+  onPick,
+  onCreate,
+}: ListProps & { title: string; foods: Food[] }): ReactNode {
+  return (
+    <Section title={title} action={<LinkButton text="Create food" onPress={onCreate} />}>
+      <RowCard>
+        {foods.map(food => (
+          <FoodRow key={food.id} food={food} onPick={onPick} />
+        ))}
+      </RowCard>
+      {foods.length === 0 && (
+        <EmptyState
+          icon={SearchX}
+          color="calories"
+          title="No food by that name"
+          text="Try a simpler word, or create the food from its label."
+        />
+      )}
+    </Section>
+  );
+}
+
+/** What is offered before anything is typed. */
+export function FamiliarFoods({ onPick, onCreate }: ListProps): ReactNode {
+  const recent = useRecentHelpings();
+  return (
+    <>
+      {recent.length > 0 ? (
+        <Section title="Recent">
+          <RowCard>
+            {recent.map(helping => (
+              <FoodRow key={helping.food.id} {...helping} onPick={onPick} />
+            ))}
+          </RowCard>
+        </Section>
+      ) : (
+        <EmptyState
+          icon={Search}
+          color="calories"
+          title="What did you have?"
+          text="Type a food or a drink. The search works offline too."
+        />
+      )}
+      <Section title="Your foods" action={<LinkButton text="Create food" onPress={onCreate} />}>
+        <LatestRows
+          items={useLogs('food')}
+          noun="foods of your own"
+          renderRow={food => <FoodRow key={food.id} food={food} onPick={onPick} />}
+        />
+      </Section>
+    </>
+  );
+}
