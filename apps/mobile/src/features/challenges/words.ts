@@ -29,8 +29,8 @@ export function timingText(challenge: Challenge, today: PlainDate): string {
 }
 
 /** "You are 4th of 18" or "18 joined". */
-export function standingText({ rank, progress, participants }: Challenge): string {
+export function standingText({ status, rank, progress, participants }: Challenge): string {
   if (rank && progress > 0)
-    return `You are ${enUS.localize.ordinalNumber(rank)} of ${participants}`;
+    return `You ${status === 'closed' ? 'came' : 'are'} ${enUS.localize.ordinalNumber(rank)} of ${participants}`;
   return participants > 0 ? `${countOf(participants, 'member')} joined` : 'Nobody has joined yet';
 }

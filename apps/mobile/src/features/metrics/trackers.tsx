@@ -39,7 +39,7 @@ export function bedtimes({ start, end }: TimeSpan, timeZone: string): string {
 
 export const measurements: Tracker<'measurement'> = {
   type: 'measurement',
-  title: 'Body',
+  title: 'Measurements',
   icon: Ruler,
   color: 'bmi',
   noun: 'measurements',

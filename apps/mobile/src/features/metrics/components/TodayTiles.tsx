@@ -28,6 +28,8 @@ import { MiniBars } from './MiniBars.tsx';
 
 interface TrackerTileProps<T extends MetricType> {
   tracker: Tracker<T>;
+  /** Where the tracker's own is too long for a tile. */
+  title?: string;
   small?: boolean;
   figure: ReactNode;
   caption: string;
@@ -36,12 +38,13 @@ interface TrackerTileProps<T extends MetricType> {
 
 function TrackerTile<T extends MetricType>({
   tracker,
+  title = tracker.title,
   small,
   figure,
   caption,
   children,
 }: TrackerTileProps<T>): ReactNode {
-  const { type, title, icon, color, invitation } = tracker;
+  const { type, icon, color, invitation } = tracker;
   const navigator = useNavigator();
   const isEmpty = useNewest(tracker, 1).length === 0;
   const open = (): void =>
@@ -128,6 +131,7 @@ export function MeasurementsTile(): ReactNode {
   return (
     <TrackerTile
       tracker={measurements}
+      title="Body"
       figure={
         first && (
           <Figure variant="subtitle" value={measureFigure(first.cm, measure)} unit={measure.unit} />

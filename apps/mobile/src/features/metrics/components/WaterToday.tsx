@@ -20,10 +20,11 @@ const QUICK_AMOUNTS: Record<Units, number[]> = { metric: [250, 500], imperial: [
 const TUMBLER = 'M7 2H81Q86 2 85.5 7L76 106Q75 114 67 114H21Q13 114 12 106L2.5 7Q2 2 7 2Z';
 const [FULL_Y, EMPTY_Y] = [10, 114];
 
-function Tumbler({ share }: { share: number }): ReactNode {
+/** With no target there is no share to show, and the water is only a pale picture. */
+function Tumbler({ share }: { share: number | undefined }): ReactNode {
   const { water } = useColors();
   const inside = useId();
-  const level = EMPTY_Y - Math.min(1, share) * (EMPTY_Y - FULL_Y);
+  const level = EMPTY_Y - Math.min(1, share ?? 0.75) * (EMPTY_Y - FULL_Y);
   return (
     <Svg width={88} height={116} aria-hidden>
       <Defs>
@@ -32,10 +33,11 @@ function Tumbler({ share }: { share: number }): ReactNode {
         </ClipPath>
       </Defs>
       <Path d={TUMBLER} fill={pale(water)} stroke={water} strokeWidth={2.5} />
-      {share > 0 && (
+      {share !== 0 && (
         <Path
           d={`M0 ${level}q22 -7 44 0t44 0V${EMPTY_Y}H0Z`}
           fill={water}
+          opacity={share ? 1 : 0.3}
           clipPath={`url(#${inside})`}
         />
       )}
@@ -62,8 +64,7 @@ export function WaterToday(): ReactNode {
   return (
     <Card gap="lg">
       <Row gap="xl">
-        {/* With no target the glass only says whether there is any water. */}
-        <Tumbler share={target ? total / target : Math.sign(total) / 2} />
+        <Tumbler share={target ? total / target : undefined} />
         <Column grow gap="xs" align="flex-start">
           <Text variant="overline" color="muted">
             Today
