@@ -1,1 +1,6 @@
 export * from './finding.ts';
+export * from './flag.ts';
+export * from './reconcile.ts';
+export * from './routes.ts';
+export * from './weightRules.ts';
+export * from './worklist.ts';

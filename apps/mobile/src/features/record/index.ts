@@ -1,3 +1,20 @@
 import type { Feature } from '../../navigation/index.ts';
+import { MemberRecordScreen } from './screens/MemberRecordScreen.tsx';
 
-export const record: Feature = {};
+declare module '../../navigation/routes.ts' {
+  interface ScreenParams {
+    MemberRecord: { memberId: string; tab?: string };
+  }
+}
+
+export const record: Feature = {
+  screens: [
+    {
+      name: 'MemberRecord',
+      path: 'members/:memberId',
+      title: 'Member',
+      roles: ['doctor', 'coach'],
+      component: MemberRecordScreen,
+    },
+  ],
+};

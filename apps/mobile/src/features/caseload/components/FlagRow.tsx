@@ -1,0 +1,39 @@
+import { dayAndTime, type Flag } from '@stepwell/domain';
+import type { ReactNode } from 'react';
+import { IconDisc, LinkButton, ListRow, Row, Text } from '../../../components/index.ts';
+import { useMoment } from '../../../hooks/index.ts';
+import { space } from '../../../theme/index.ts';
+import type { Closing } from './CloseFlagSheet.tsx';
+import { flagLook } from './flagLook.ts';
+
+const VERBS = ['Snooze', 'Resolve'] as const;
+
+export function FlagRow({
+  flag,
+  onChoose,
+}: {
+  flag: Flag;
+  onChoose: (closing: Closing) => void;
+}): ReactNode {
+  const moment = useMoment();
+  const { icon, tone } = flagLook(flag);
+  return (
+    <ListRow title={flag.text} start={<IconDisc icon={icon} color={tone} size={32} />}>
+      <Row>
+        <Text variant="secondary" color="muted" grow>
+          {dayAndTime(flag.raisedAt, moment)}
+        </Text>
+        <Row gap="lg" style={{ marginVertical: -space.md }}>
+          {VERBS.map(verb => (
+            <LinkButton
+              key={verb}
+              text={verb}
+              label={`${verb}: ${flag.text}`}
+              onPress={() => onChoose({ flag, verb })}
+            />
+          ))}
+        </Row>
+      </Row>
+    </ListRow>
+  );
+}

@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Column, Divider, Section, Text } from '../../../components/index.ts';
+import { radius, space, themedStyles, useIsWide } from '../../../theme/index.ts';
+
+interface GroupedRowProps {
+  /** Only the first row of a group has one. */
+  heading?: string;
+  isLast: boolean;
+  children: ReactNode;
+}
+
+/** A long list draws only the rows in view, so each draws its own slice of the group's card. */
+export function GroupedRow({ heading, isLast, children }: GroupedRowProps): ReactNode {
+  const styles = useStyles();
+  const isWide = useIsWide();
+  const columnName = isWide && (
+    <Text variant="caption" color="muted">
+      Last log
+    </Text>
+  );
+  return (
+    <Column gap="sm" style={isLast && styles.apart}>
+      {!!heading && <Section title={heading} action={columnName} />}
+      <View style={!isWide && [styles.slice, !!heading && styles.top, isLast && styles.bottom]}>
+        {!isWide && !heading && <Divider />}
+        {children}
+      </View>
+    </Column>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  apart: { marginBottom: space.sm },
+  slice: {
+    paddingHorizontal: space.lg,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.card,
+  },
+  top: { borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  bottom: {
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radius.card,
+    borderBottomRightRadius: radius.card,
+  },
+}));

@@ -1,0 +1,74 @@
+import { Problem } from '@stepwell/domain';
+import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { Loaded, Row, Screen, Segments } from '../../../components/index.ts';
+import { useSession } from '../../../hooks/index.ts';
+import { type OfMember, Slot, useFeatures, useNavigator } from '../../../navigation/index.ts';
+import { useMemberProfile } from '../hooks/useRecord.ts';
+import { ActionsBar, ActionsColumn } from './RecordActions.tsx';
+import { RecordHeader } from './RecordHeader.tsx';
+import { RecordOverview } from './RecordOverview.tsx';
+
+/** In a narrower window, a third column would squeeze the timeline. */
+const THREE_COLUMNS_FROM = 1240;
+
+function RecordLogs({ member }: OfMember): ReactNode {
+  return <Slot name="recordLogs" member={member} />;
+}
+
+interface MemberRecordProps {
+  memberId: string;
+  /** From the `tab` parameter of the screen that shows the record. */
+  tab?: string;
+  onBack?: () => void;
+}
+
+/** Member detail. It knows other features only by their slots and record tabs. */
+export function MemberRecord({ memberId, tab, onBack }: MemberRecordProps): ReactNode {
+  const navigator = useNavigator();
+  const { role } = useSession().account;
+  const hasColumn = useWindowDimensions().width >= THREE_COLUMNS_FROM;
+  const profile = useMemberProfile(memberId);
+  const accessEnded = profile.error instanceof Problem && profile.error.status === 404;
+  const member = accessEnded ? undefined : profile.data;
+
+  const tabs = [
+    { name: 'logs', title: 'Logs', component: RecordLogs },
+    ...useFeatures()
+      .flatMap(({ recordTabs = [] }) => recordTabs)
+      .filter(({ roles }) => roles.includes(role)),
+  ];
+  const chosen = tabs.find(({ name }) => name === tab);
+
+  return (
+    <Row grow align="stretch" style={{ gap: 0 }}>
+      <Screen
+        header={
+          <RecordHeader member={member} onBack={onBack}>
+            <Segments<string>
+              label="Record"
+              options={{
+                overview: 'Overview',
+                ...Object.fromEntries(tabs.map(({ name, title }) => [name, title])),
+              }}
+              value={chosen?.name ?? 'overview'}
+              onChange={name => navigator.setParams({ tab: name })}
+            />
+          </RecordHeader>
+        }
+        footer={member && !chosen && !hasColumn && <ActionsBar member={member} />}
+      >
+        <Loaded query={profile} skeleton={[88, 320, 200]}>
+          {loaded =>
+            chosen ? (
+              <chosen.component member={loaded} />
+            ) : (
+              <RecordOverview member={loaded} besideColumn={hasColumn} />
+            )
+          }
+        </Loaded>
+      </Screen>
+      {member && hasColumn && <ActionsColumn member={member} />}
+    </Row>
+  );
+}

@@ -1,0 +1,61 @@
+import { ageOn, dateIn, heightText, type Profile, SEX_NAMES, weekOfCare } from '@stepwell/domain';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Avatar, BackButton, Column, Row, ScreenHeader, Text } from '../../../components/index.ts';
+import { useMoment } from '../../../hooks/index.ts';
+import { useIsWide } from '../../../theme/index.ts';
+
+function factsOf(member: Profile, now: string): string {
+  const today = dateIn(now, member.timeZone);
+  return [
+    ageOn(today, member.dob),
+    SEX_NAMES[member.sex],
+    heightText(member.heightCm, 'metric'),
+    `Week ${weekOfCare(member, today)}`,
+  ].join(' · ');
+}
+
+interface RecordHeaderProps {
+  member?: Profile;
+  onBack?: () => void;
+  /** The tabs. */
+  children: ReactNode;
+}
+
+export function RecordHeader({ member, onBack, children }: RecordHeaderProps): ReactNode {
+  const { now } = useMoment();
+  const isWide = useIsWide();
+  if (!member) return onBack && <ScreenHeader title="Member" onBack={onBack} />;
+  if (!isWide) {
+    return (
+      <>
+        <ScreenHeader title={member.displayName} caption={factsOf(member, now)} onBack={onBack} />
+        {children}
+      </>
+    );
+  }
+  return (
+    <Row wrap gap="md">
+      <Row gap="md" style={styles.person}>
+        {onBack && <BackButton onPress={onBack} />}
+        <Avatar name={member.displayName} size={52} />
+        <Column style={styles.shrinks}>
+          <Text variant="subtitle" role="heading">
+            {member.displayName}
+          </Text>
+          <Text variant="secondary" color="muted">
+            {factsOf(member, now)}
+          </Text>
+        </Column>
+      </Row>
+      <View style={styles.tabs}>{children}</View>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Beside the name the tabs keep their own width, and on a line of their own they fill it.
+  person: { flexGrow: 100, flexShrink: 1 },
+  tabs: { flexGrow: 1, flexShrink: 1 },
+  shrinks: { flexShrink: 1 },
+});

@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { Card, Loaded, Text } from '../../../components/index.ts';
+import { useMemberLogs } from '../../../hooks/index.ts';
+import { type OfMember, Slot } from '../../../navigation/index.ts';
+import { ProgressInsights } from '../../weight/components/ProgressInsights.tsx';
+import { TreatmentTimeline } from '../../weight/components/TreatmentTimeline.tsx';
+import { AboutMember } from './AboutMember.tsx';
+import { RecordRows } from './RecordActions.tsx';
+import { RecordFigures } from './RecordFigures.tsx';
+
+interface RecordOverviewProps extends OfMember {
+  /** The actions column is showing, and holds the rows. */
+  besideColumn: boolean;
+}
+
+export function RecordOverview({ member, besideColumn }: RecordOverviewProps): ReactNode {
+  const weights = useMemberLogs(member.userId, 'weight');
+  return (
+    <>
+      <RecordFigures member={member} weights={weights.data} roomy={besideColumn} />
+      <Slot name="recordNotices" member={member} />
+      <Card>
+        <Text variant="heading" role="heading" aria-level={2}>
+          Treatment timeline
+        </Text>
+        <Loaded query={weights} skeleton={[44, 260]}>
+          {loaded => <TreatmentTimeline member={member} weights={loaded} />}
+        </Loaded>
+      </Card>
+      {!besideColumn && <RecordRows member={member} />}
+      <Slot name="recordCards" member={member} />
+      {weights.data && <ProgressInsights member={member} weights={weights.data} />}
+      <AboutMember member={member} />
+    </>
+  );
+}
