@@ -1,4 +1,23 @@
 import { Module } from '@nestjs/common';
+import { TypeOrmModule } from '@nestjs/typeorm';
+import { ChatModule } from '../chat/chat.module.ts';
+import { ClinicModule } from '../clinic/clinic.module.ts';
+import { ProfileModule } from '../profile/profile.module.ts';
+import { CallBackEntity } from './callBack.entity.ts';
+import { CallBacksController } from './callBacks.controller.ts';
+import { CallBacksService } from './callBacks.service.ts';
+import { QueueController } from './queue.controller.ts';
+import { QueueService } from './queue.service.ts';
+import { SupportNoteEntity } from './supportNote.entity.ts';
 
-@Module({})
+@Module({
+  imports: [
+    TypeOrmModule.forFeature([CallBackEntity, SupportNoteEntity]),
+    ChatModule,
+    ClinicModule,
+    ProfileModule,
+  ],
+  controllers: [CallBacksController, QueueController],
+  providers: [CallBacksService, QueueService],
+})
 export class SupportModule {}

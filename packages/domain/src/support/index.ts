@@ -1,1 +1,3 @@
-export {};
+export * from './callBack.ts';
+export * from './queue.ts';
+export * from './routes.ts';
