@@ -8,7 +8,6 @@ export * from './proposal.ts';
 export * from './readBack.ts';
 export * from './routes.ts';
 export * from './screening.ts';
-export * from './spacing.ts';
 export * from './stepReview.ts';
 export * from './titration.ts';
 export * from './versions.ts';

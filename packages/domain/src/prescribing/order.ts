@@ -5,10 +5,12 @@ import { type PrescribingFacts, type ProposedOrder, proposeOrder } from './propo
 import { spacingError } from './spacing.ts';
 import { orderWarnings } from './warnings.ts';
 
-function reviewError({ after: { reviewOn, effectiveOn } }: ProposedOrder): FieldErrors | undefined {
-  return reviewOn && reviewOn <= effectiveOn
-    ? { reviewOn: 'Choose a day after this change starts.' }
-    : undefined;
+/** What no reason can override. */
+export function orderErrors(proposed: ProposedOrder): FieldErrors | undefined {
+  const { reviewOn, effectiveOn } = proposed.after;
+  if (reviewOn && reviewOn <= effectiveOn)
+    return { reviewOn: 'Choose a review day after this change starts.' };
+  return spacingError(proposed);
 }
 
 function overrideProblem(
@@ -39,7 +41,7 @@ export function acceptOrder(
     );
 
   const proposed = proposeOrder(order, facts, moment);
-  const errors = spacingError(proposed) ?? reviewError(proposed);
+  const errors = orderErrors(proposed);
   if (errors) throw Problem.invalid(errors);
 
   const warnings = orderWarnings(proposed);

@@ -8,6 +8,12 @@ export const PrescriptionStatus = z.enum(
 );
 export type PrescriptionStatus = z.infer<typeof PrescriptionStatus>;
 
+export const PRESCRIPTION_STATUS_NAMES: Record<PrescriptionStatus, string> = {
+  active: 'Active',
+  paused: 'Paused',
+  ended: 'Ended',
+};
+
 export const MOST_PLANNED_STEPS = 12;
 
 export const MedicineName = requiredText(80, 'Name the medicine.');

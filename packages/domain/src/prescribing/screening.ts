@@ -125,6 +125,10 @@ export type ScreeningKey = keyof typeof ITEMS;
 export const SCREENING: Record<ScreeningKey, ScreeningItem> = ITEMS;
 export const SCREENING_KEYS = Object.keys(ITEMS) as ScreeningKey[];
 
+export function screeningKeysOf(group: ScreeningGroup): ScreeningKey[] {
+  return SCREENING_KEYS.filter(key => SCREENING[key].group === group);
+}
+
 export function isUrgentInHistory(key: ScreeningKey): boolean {
   return key === 'pregnant' || !!SCREENING[key].contraindicates;
 }

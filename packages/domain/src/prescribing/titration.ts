@@ -47,5 +47,6 @@ export function usualReviewOn(
   if (change === 'pause') return plusDays(after.effectiveOn, USUAL_REVIEW_DAYS);
   const sameStep = change === 'hold' || change === 'reschedule';
   if (sameStep && before?.reviewOn && before.reviewOn > after.effectiveOn) return before.reviewOn;
-  return plusDays(after.firstDoseOn, daysPlannedFor(after));
+  const timeUpOn = plusDays(after.firstDoseOn, daysPlannedFor(after));
+  return timeUpOn > after.effectiveOn ? timeUpOn : plusDays(after.effectiveOn, 1);
 }

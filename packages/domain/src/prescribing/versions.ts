@@ -33,6 +33,14 @@ export function noEarlierThan(versions: readonly Prescription[], now: Instant): 
   return lastWritten > now ? lastWritten : now;
 }
 
+/** The version in force, or the first one while it has yet to start. */
+export function leadingVersion<Version extends Prescription>(
+  versions: readonly Version[],
+  now: Instant,
+): Version | undefined {
+  return prescriptionAt(versions, noEarlierThan(versions, now)) ?? versions.at(-1);
+}
+
 export function keepsDoseDay(before: Prescription, after: Prescription): boolean {
   return (
     before.frequencyDays === after.frequencyDays &&

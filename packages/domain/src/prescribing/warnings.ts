@@ -3,7 +3,7 @@ import { countOf } from '../numbers/index.ts';
 import { DAY_MS, msBetween } from '../time/index.ts';
 import { isSameProduct, type Product } from './formulary.ts';
 import { historyPartText } from './history.ts';
-import { intervalText, type OrderWarning } from './prescription.ts';
+import { intervalText, type OrderWarning, type PrescriberNotes } from './prescription.ts';
 import type { ProposedOrder } from './proposal.ts';
 import { SCREENING, type ScreeningKey } from './screening.ts';
 
@@ -128,10 +128,6 @@ const TICKED_ONCE = [
 ];
 
 /** The warnings whose tick carries over from a version, so that the new ones stand out. */
-export function standingWarnings({
-  warnings,
-}: {
-  warnings: (OrderWarning & { ticked: boolean })[];
-}): OrderWarning[] {
-  return warnings.filter(({ kind, ticked }) => ticked && TICKED_ONCE.includes(kind));
+export function standingWarnings(version: PrescriberNotes | undefined): OrderWarning[] {
+  return version?.warnings.filter(({ kind, ticked }) => ticked && TICKED_ONCE.includes(kind)) ?? [];
 }
