@@ -1,1 +1,2 @@
-export {};
+export * from './answers.ts';
+export * from './readWeightHistory.ts';

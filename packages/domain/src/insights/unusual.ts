@@ -4,7 +4,7 @@ import type { WeighIn } from '../weight/logs.ts';
 import { FEWEST_FOR_TREND } from './trend.ts';
 
 // Enough that a few wrong entries in a row do not become the norm.
-const NEIGHBOURS = 7;
+const NEIGHBOURS = 9;
 const USUAL_SWING = 0.025;
 const SWING_WITHOUT_TREND = 0.1;
 const DRIFT_PER_DAY = 0.0015;
