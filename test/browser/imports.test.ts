@@ -7,11 +7,14 @@ const clinic = await startBrowserClinic();
 async function choose(app, button, text) {
   const chooser = app.page.waitForEvent('filechooser');
   await app.tap(button);
-  await (await chooser).setFiles({ name: 'weights.csv', mimeType: 'text/csv', buffer: Buffer.from(text) });
+  await (
+    await chooser
+  ).setFiles({ name: 'weights.csv', mimeType: 'text/csv', buffer: Buffer.from(text) });
 }
 
 it('imports a spreadsheet after asking what it leaves open, and adds nothing the second time', async () => {
-  const sheet = 'My weights\nDate;Weight\n02/01/2026;198,4\n03/01/2026;0\n04/01/2026;190\n07/01/2027;200';
+  const sheet =
+    'My weights\nDate;Weight\n02/01/2026;198,4\n03/01/2026;0\n04/01/2026;190\n07/01/2027;200';
   const member = await clinic.addMember();
   const app = await clinic.open(member);
   await app.tab('Progress').click();
@@ -28,7 +31,13 @@ it('imports a spreadsheet after asking what it leaves open, and adds nothing the
   await app.tap('Add 2 weights');
 
   const params = { id: member.id, type: 'weight' };
-  await expect.poll(async () => (await member.api(logRoutes.ofMember, { params, query: {} })).items.map(({ weightKg }) => weightKg)).toEqual([89.99, 86.18, 100]);
+  await expect
+    .poll(async () =>
+      (await member.api(logRoutes.ofMember, { params, query: {} })).items.map(
+        ({ weightKg }) => weightKg,
+      ),
+    )
+    .toEqual([89.99, 86.18, 100]);
   expect((await member.api(weightRoutes.milestones, { params })).items).toEqual([]);
 
   await app.row('Import weight history').click();

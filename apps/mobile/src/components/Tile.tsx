@@ -35,7 +35,7 @@ export function Tile({
 }: TileProps): ReactNode {
   const narrow = small && !invitation;
   return (
-    <View style={{ flexGrow: 1, flexBasis: narrow ? 100 : 138 }}>
+    <View style={{ flexGrow: 1, flexBasis: narrow ? 100 : 156 }}>
       <Card onPress={onPress} gap="xs" style={[styles.card, narrow && styles.narrow]}>
         <Row gap={narrow ? 'xs' : 'sm'} style={styles.heading}>
           <IconDisc icon={icon} color={color} size={narrow ? 28 : 32} />

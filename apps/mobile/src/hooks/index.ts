@@ -1,3 +1,4 @@
+export * from './joinReads.ts';
 export * from './useApi.ts';
 export * from './useLogs.ts';
 export * from './useMoment.ts';

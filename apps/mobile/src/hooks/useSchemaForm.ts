@@ -27,6 +27,8 @@ export interface SchemaForm<Typed extends FieldValues> {
   reset: (values: Typed) => void;
   isDirty: boolean;
   isSubmitting: boolean;
+  /** For a long form, whose marked field may be off screen. */
+  hasFieldErrors: boolean;
   /** A failure that belongs to no field. */
   error?: string;
 }
@@ -67,6 +69,7 @@ export function useSchemaForm<Typed extends FieldValues, Valid>(
     isDirty,
     isSubmitting,
     reset: form.reset,
+    hasFieldErrors: Object.keys(errors).some(name => name !== 'root'),
     error: errors.root?.message,
     field: name => ({
       value: get(values, name) as PathValue<Typed, typeof name>,

@@ -29,6 +29,10 @@ const LARGEST_FILE_MB = 5;
 
 export function checkImportSize(bytes: number): void {
   if (bytes > LARGEST_FILE_MB * 1024 * 1024) {
-    throw new Problem(413, 'too_large', `This file is over ${LARGEST_FILE_MB} MB. Export only your weights, or a shorter period.`);
+    throw new Problem(
+      413,
+      'too_large',
+      `This file is over ${LARGEST_FILE_MB} MB. Export only your weights, or a shorter period.`,
+    );
   }
 }

@@ -2,8 +2,10 @@ import { greatest } from 'd3-array';
 import { spelledOut, timeIn, writtenDateIn } from './dateCell.ts';
 import { kgIn, unitIn, wordsOf } from './weightCell.ts';
 
-const WEIGHT = /weigh|gewicht|poids|peso|vikt|\bwt\b|^recorded$|^(body )?mass\b|body mass$|^(kgs?|kilo\w*|lbs?|pounds|st|stones?)$/;
-const NOT_THE_WEIGHT = /goal|target|optimal|ideal|trend|average|avg|change|diff|delta|lost|loss|gain|start|fat|lean|muscle|bone|water|protein|index|unit|date|time|level|%/;
+const WEIGHT =
+  /weigh|gewicht|poids|peso|vikt|\bwt\b|^recorded$|^(body )?mass\b|body mass$|^(kgs?|kilo\w*|lbs?|pounds|st|stones?)$/;
+const NOT_THE_WEIGHT =
+  /goal|target|optimal|ideal|trend|average|avg|change|diff|delta|lost|loss|gain|start|fat|lean|muscle|bone|water|protein|index|unit|date|time|level|%/;
 const HEADERS = {
   date: /date|day|time|datum|fecha|when/,
   metric: /^(metric|type|measure(ment)?|measurement type)$/,
@@ -31,8 +33,13 @@ export function namesWeight(text: string): boolean {
 }
 
 /** The column in which most cells pass, and the leftmost of equals. */
-function fullestColumn(sample: string[][], passes: (cell: string, column: number) => unknown): number {
-  const hits = sample.flatMap(row => row.flatMap((cell, column) => (passes(cell, column) ? column : [])));
+function fullestColumn(
+  sample: string[][],
+  passes: (cell: string, column: number) => unknown,
+): number {
+  const hits = sample.flatMap(row =>
+    row.flatMap((cell, column) => (passes(cell, column) ? column : [])),
+  );
   const columns = [...new Set(hits)].sort((a, b) => a - b);
   return greatest(columns, column => hits.filter(hit => hit === column).length) ?? -1;
 }
@@ -44,18 +51,27 @@ export function columnsUnder(header: string[], sample: string[][]): Columns | un
   const byName = header.findIndex(namesWeight);
   const metric = byName < 0 ? named(HEADERS.metric) : -1;
   const weight = byName < 0 ? named(HEADERS.amount) : byName;
-  if (weight < 0 || names.filter(Boolean).length < 2 || header.some(writtenDateIn)) return undefined;
+  if (weight < 0 || names.filter(Boolean).length < 2 || header.some(writtenDateIn))
+    return undefined;
 
   const date = fullestColumn(sample, (cell, column) => {
     const name = names[column] ?? '';
-    return column !== weight && !/birth|dob/.test(name) && writtenDateIn(HEADERS.date.test(name) ? spelledOut(cell) : cell);
+    return (
+      column !== weight &&
+      !/birth|dob/.test(name) &&
+      writtenDateIn(HEADERS.date.test(name) ? spelledOut(cell) : cell)
+    );
   });
   if (date < 0) return undefined;
-  const inStones = unitIn(header[weight] ?? '') === 'st' && unitIn(header[weight + 1] ?? '') === 'lb';
+  const inStones =
+    unitIn(header[weight] ?? '') === 'st' && unitIn(header[weight + 1] ?? '') === 'lb';
   const poundsAreRemainder = inStones && sample.every(row => !(Number(row[weight + 1]) >= 14));
   return {
     date,
-    time: fullestColumn(sample, (cell, column) => HEADERS.date.test(names[column] ?? '') && timeIn(cell)),
+    time: fullestColumn(
+      sample,
+      (cell, column) => HEADERS.date.test(names[column] ?? '') && timeIn(cell),
+    ),
     weight,
     pounds: poundsAreRemainder ? weight + 1 : -1,
     unit: named(HEADERS.unit),
@@ -68,8 +84,20 @@ export function columnsUnder(header: string[], sample: string[][]): Columns | un
 export function columnsByContent(sample: string[][]): Columns | undefined {
   const date = fullestColumn(sample, writtenDateIn);
   const dated = sample.filter(row => writtenDateIn(row[date] ?? ''));
-  const [weight, ...others] = new Set(dated.flatMap(row => row.flatMap((cell, column) => (kgIn(cell, unitIn(cell) ?? 'kg') ? column : []))));
+  const [weight, ...others] = new Set(
+    dated.flatMap(row =>
+      row.flatMap((cell, column) => (kgIn(cell, unitIn(cell) ?? 'kg') ? column : [])),
+    ),
+  );
   const hasOtherHeader = sample.some(row => !dated.includes(row) && row[date] && row[weight ?? -1]);
   if (weight === undefined || others.length > 0 || hasOtherHeader) return undefined;
-  return { date, weight, time: fullestColumn(dated, timeIn), pounds: -1, unit: -1, metric: -1, person: -1 };
+  return {
+    date,
+    weight,
+    time: fullestColumn(dated, timeIn),
+    pounds: -1,
+    unit: -1,
+    metric: -1,
+    person: -1,
+  };
 }

@@ -6,7 +6,11 @@ import type { WeightRow } from './weightRows.ts';
 // Each of these gives what the file settles, or the question that it leaves open.
 
 const ORDERS: DateOrder[] = ['day first', 'month first'];
-const UNIT_CHOICES: [FileUnit, string][] = [['kg', 'Kilograms'], ['lb', 'Pounds'], ['st', 'Stones']];
+const UNIT_CHOICES: [FileUnit, string][] = [
+  ['kg', 'Kilograms'],
+  ['lb', 'Pounds'],
+  ['st', 'Stones'],
+];
 
 export function personOf(rows: WeightRow[]): string | ImportQuestion {
   const names = [...new Map(rows.map(({ person }) => [person.toLowerCase(), person])).values()];
@@ -30,16 +34,27 @@ export function unitOf(rows: WeightRow[]): FileUnit | ImportQuestion {
 }
 
 export function dateOrderOf(rows: WeightRow[]): DateOrder | ImportQuestion {
-  const readings = rows.flatMap(({ date, dateText }) => (date?.ambiguous ? { dateText, dates: ORDERS.map(order => plainDateOf(date, order)) } : []));
+  const readings = rows.flatMap(({ date, dateText }) =>
+    date?.ambiguous ? { dateText, dates: ORDERS.map(order => plainDateOf(date, order)) } : [],
+  );
   const dayFirst = readings.find(({ dates }) => dates[0] && !dates[1]);
   const monthFirst = readings.find(({ dates }) => !dates[0] && dates[1]);
   if (dayFirst && monthFirst) {
-    throw unreadable(`${dayFirst.dateText} puts the day first, but ${monthFirst.dateText} puts the month first. Write all dates the same way.`);
+    throw unreadable(
+      `${dayFirst.dateText} puts the day first, but ${monthFirst.dateText} puts the month first. Write all dates the same way.`,
+    );
   }
   if (monthFirst) return 'month first';
   const unclear = readings.find(({ dates }) => dates[0] !== dates[1]);
   if (dayFirst || !unclear) return 'day first';
 
-  const choices = ORDERS.map((dateOrder, index) => ({ text: formatDate(unclear.dates[index] ?? '', 'd MMMM'), answer: { dateOrder } }));
-  return { asks: 'date order', cause: `${unclear.dateText} could be ${choices.map(({ text }) => text).join(' or ')}.`, choices };
+  const choices = ORDERS.map((dateOrder, index) => ({
+    text: formatDate(unclear.dates[index] ?? '', 'd MMMM'),
+    answer: { dateOrder },
+  }));
+  return {
+    asks: 'date order',
+    cause: `${unclear.dateText} could be ${choices.map(({ text }) => text).join(' or ')}.`,
+    choices,
+  };
 }

@@ -1,7 +1,13 @@
 import { sort } from 'd3-array';
 import { WEIGHT_LIMITS_KG, WeightKg } from '../profile/index.ts';
 import type { WeighIn } from '../weight/logs.ts';
-import { checkImportSize, type DateOrder, type FileUnit, type ImportAnswers, type ImportQuestion } from './answers.ts';
+import {
+  checkImportSize,
+  type DateOrder,
+  type FileUnit,
+  type ImportAnswers,
+  type ImportQuestion,
+} from './answers.ts';
 import { localMoment, plainDateOf } from './dateCell.ts';
 import { dateOrderOf, personOf, unitOf } from './questions.ts';
 import { kgIn } from './weightCell.ts';
@@ -17,21 +23,30 @@ export interface WeightHistory {
 type Settled = ImportAnswers & { unit: FileUnit; dateOrder: DateOrder };
 
 /** The row's weigh-in, or why it is skipped. */
-function weighInOf(row: WeightRow, { unit, dateOrder, timeZone = 'UTC', today }: Settled): (WeighIn & { time: string }) | string {
+function weighInOf(
+  row: WeightRow,
+  { unit, dateOrder, timeZone = 'UTC', today }: Settled,
+): (WeighIn & { time: string }) | string {
   const date = row.date && plainDateOf(row.date, dateOrder);
   if (!date) return row.dateText ? `“${row.dateText}” is not a date.` : 'It has no date.';
   const weightKg = kgIn(row.weightText, row.unit ?? unit);
   if (weightKg === undefined) return `“${row.weightText}” is not a weight.`;
-  if (!WeightKg.safeParse(weightKg).success) return `${row.weightText} is outside ${WEIGHT_LIMITS_KG.min}–${WEIGHT_LIMITS_KG.max} kg.`;
+  if (!WeightKg.safeParse(weightKg).success)
+    return `${row.weightText} is outside ${WEIGHT_LIMITS_KG.min}–${WEIGHT_LIMITS_KG.max} kg.`;
   const moment = localMoment(date, row.clock, timeZone);
-  return today && moment.date > today ? `${row.dateText} is in the future.` : { ...moment, weightKg };
+  return today && moment.date > today
+    ? `${row.dateText} is in the future.`
+    : { ...moment, weightKg };
 }
 
 /**
  * Reads weights from a CSV file, whichever app or person wrote it. Where the file is ambiguous it
  * gives a question: call it again with the answer. A file that cannot be read throws a `Problem`.
  */
-export function readWeightHistory(text: string, answers: ImportAnswers = {}): WeightHistory | ImportQuestion {
+export function readWeightHistory(
+  text: string,
+  answers: ImportAnswers = {},
+): WeightHistory | ImportQuestion {
   checkImportSize(text.length);
   const everyones = weightRowsIn(text);
   const person = answers.person ?? personOf(everyones);
@@ -47,8 +62,12 @@ export function readWeightHistory(text: string, answers: ImportAnswers = {}): We
   for (const row of rows) {
     const weighIn = weighInOf(row, { ...answers, unit, dateOrder });
     if (typeof weighIn === 'string') skippedRows.push({ row: row.number, cause: weighIn });
-    else if (weighIn.time < (earliest.get(weighIn.date)?.time ?? '99')) earliest.set(weighIn.date, weighIn);
+    else if (weighIn.time < (earliest.get(weighIn.date)?.time ?? '99'))
+      earliest.set(weighIn.date, weighIn);
   }
-  const entries = sort(earliest.values(), ({ date }) => date).map(({ date, weightKg }) => ({ date, weightKg }));
+  const entries = sort(earliest.values(), ({ date }) => date).map(({ date, weightKg }) => ({
+    date,
+    weightKg,
+  }));
   return { entries, skipped: skippedRows.length, skippedRows };
 }

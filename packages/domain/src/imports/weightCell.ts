@@ -2,7 +2,12 @@ import { KG_PER_LB, readNumber, roundTo } from '../numbers/index.ts';
 import type { FileUnit } from './answers.ts';
 
 const LB_PER_STONE = 14;
-const KG_PER: Record<FileUnit, number> = { kg: 1, st: LB_PER_STONE * KG_PER_LB, lb: KG_PER_LB, g: 0.001 };
+const KG_PER: Record<FileUnit, number> = {
+  kg: 1,
+  st: LB_PER_STONE * KG_PER_LB,
+  lb: KG_PER_LB,
+  g: 0.001,
+};
 const UNIT_WORDS: [FileUnit, RegExp][] = [
   ['kg', /\b(kgs?|kilos?|kilogramm?e?s?)\b/],
   ['st', /\b(st|stones?)\b/],
@@ -12,7 +17,11 @@ const UNIT_WORDS: [FileUnit, RegExp][] = [
 
 /** "Weight(kg)", "weight_kg" and "weightKg" all give "weight kg". */
 export function wordsOf(text: string): string {
-  return text.replace(/([a-z]{2})([A-Z])/g, '$1 $2').toLowerCase().replace(/[^a-z%]+/g, ' ').trim();
+  return text
+    .replace(/([a-z]{2})([A-Z])/g, '$1 $2')
+    .toLowerCase()
+    .replace(/[^a-z%]+/g, ' ')
+    .trim();
 }
 
 export function unitIn(text: string): FileUnit | undefined {
@@ -26,9 +35,16 @@ export function isBlank(cell: string): boolean {
 
 /** Reads "82,5", "203.4 lbs" or "15st 10". */
 export function kgIn(cell: string, unit: FileUnit): number | undefined {
-  const [, first = '', second] = /^([\d.,]+(?:\s\d{3})*)[a-z.:\s-]*(?:([\d.,]+)[a-z.\s]*)?$/i.exec(cell) ?? [];
+  const [, first = '', second] =
+    /^([\d.,]+(?:\s\d{3})*)[a-z.:\s-]*(?:([\d.,]+)[a-z.\s]*)?$/i.exec(cell) ?? [];
   const amount = readNumber(first, { thousands: unit === 'g' });
   const pounds = second === undefined ? 0 : readNumber(second);
-  if (amount === undefined || pounds === undefined || (second && unit !== 'st') || pounds >= LB_PER_STONE) return undefined;
+  if (
+    amount === undefined ||
+    pounds === undefined ||
+    (second && unit !== 'st') ||
+    pounds >= LB_PER_STONE
+  )
+    return undefined;
   return roundTo(amount * KG_PER[unit] + pounds * KG_PER_LB, 2);
 }

@@ -30,15 +30,27 @@ interface Layout {
 function parse(text: string, delimiter: string, preview = 0): string[][] {
   const { data, errors } = Papa.parse<string[]>(text, { delimiter, preview });
   const unclosed = errors.find(({ code }) => code === 'MissingQuotes');
-  if (unclosed && !preview) throw unreadable(`Row ${(unclosed.row ?? 0) + 1} opens a quotation mark that is never closed.`);
-  return data.map(row => row.slice(0, COLUMNS_SEARCHED).map(cell => cell.trim().slice(0, LONGEST_CELL)));
+  if (unclosed && !preview)
+    throw unreadable(`Row ${(unclosed.row ?? 0) + 1} opens a quotation mark that is never closed.`);
+  return data.map(row =>
+    row.slice(0, COLUMNS_SEARCHED).map(cell => cell.trim().slice(0, LONGEST_CELL)),
+  );
 }
 
 function layoutWithHeader(rows: string[][]): Layout | undefined {
-  const layouts = rows.map((row, headerRow) => ({ headerRow, columns: columnsUnder(row, rows.slice(headerRow + 1)) }));
+  const layouts = rows.map((row, headerRow) => ({
+    headerRow,
+    columns: columnsUnder(row, rows.slice(headerRow + 1)),
+  }));
   // The last before the data, since a title above the header can look like one.
-  const firstData = rows.findIndex((row, index) => layouts.slice(0, index).some(({ columns }) => columns && writtenDateIn(spelledOut(row[columns.date] ?? ''))));
-  return layouts.slice(0, firstData).findLast((layout): layout is Layout => layout.columns !== undefined);
+  const firstData = rows.findIndex((row, index) =>
+    layouts
+      .slice(0, index)
+      .some(({ columns }) => columns && writtenDateIn(spelledOut(row[columns.date] ?? ''))),
+  );
+  return layouts
+    .slice(0, firstData)
+    .findLast((layout): layout is Layout => layout.columns !== undefined);
 }
 
 function layoutWithoutHeader(rows: string[][]): Layout | undefined {
@@ -55,13 +67,17 @@ function tableIn(text: string): Layout & { rows: string[][] } {
       if (layout) return { ...layout, rows: parse(text, separator) };
     }
   }
-  throw unreadable('No date and weight columns were found. Choose a CSV file, saved as UTF-8, with columns such as “Date” and “Weight”.');
+  throw unreadable(
+    'No date and weight columns were found. Choose a CSV file, saved as UTF-8, with columns such as “Date” and “Weight”.',
+  );
 }
 
 export function weightRowsIn(text: string): WeightRow[] {
   const { rows, columns, headerRow } = tableIn(text.replace(/\r\n?/g, '\n'));
   const header = rows[headerRow] ?? [];
-  const unitLine = rows.slice(0, Math.max(0, headerRow)).find(row => /^\W*(weight )?units?\b/i.test(row.join(' ')));
+  const unitLine = rows
+    .slice(0, Math.max(0, headerRow))
+    .find(row => /^\W*(weight )?units?\b/i.test(row.join(' ')));
   const fileUnit = unitIn(header[columns.weight] ?? '') ?? unitIn(unitLine?.join(' ') ?? '');
   let dateAbove = '';
 
@@ -76,7 +92,12 @@ export function weightRowsIn(text: string): WeightRow[] {
 
     // An unquoted decimal comma splits a weight in two, and makes its row one cell too long.
     const next = row[columns.weight + 1] ?? '';
-    const fraction = headerRow >= 0 && row.length > header.length && /^\d+,\d\d?$/.test(`${cell('weight')},${next}`) ? `,${next}` : '';
+    const fraction =
+      headerRow >= 0 &&
+      row.length > header.length &&
+      /^\d+,\d\d?$/.test(`${cell('weight')},${next}`)
+        ? `,${next}`
+        : '';
     return {
       number: index + 1,
       dateText,

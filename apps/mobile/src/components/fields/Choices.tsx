@@ -54,7 +54,7 @@ export function ChoiceField<Value extends string>({
 }: ChoiceFieldProps<Value>): ReactNode {
   return (
     <Field {...field}>
-      <Row wrap role="radiogroup" aria-label={field.label} style={useStyles().chips}>
+      <Row wrap role="radiogroup" aria-label={field.label} style={{ rowGap: 0 }}>
         {entriesOf(options).map(([option, text]) => (
           <Chip
             key={option}
@@ -103,7 +103,7 @@ export function ManyChoicesField<Value extends string>({
     );
   return (
     <Field {...field}>
-      <Row wrap role="group" aria-label={field.label} style={useStyles().chips}>
+      <Row wrap role="group" aria-label={field.label} style={{ rowGap: 0 }}>
         {entriesOf(options).map(([option, text]) => (
           <Chip
             key={option}
@@ -119,7 +119,6 @@ export function ManyChoicesField<Value extends string>({
 }
 
 const useStyles = themedStyles(colors => ({
-  chips: { rowGap: 0 },
   touch: { justifyContent: 'center', maxWidth: '100%' },
   chip: {
     alignItems: 'center',

@@ -9,6 +9,14 @@ declare module '../../navigation/routes.ts' {
 }
 
 export const imports: Feature = {
-  screens: [{ name: 'ImportWeights', path: 'weight/import', title: 'Import weights', roles: ['member'], component: ImportScreen }],
+  screens: [
+    {
+      name: 'ImportWeights',
+      path: 'weight/import',
+      title: 'Import weights',
+      roles: ['member'],
+      component: ImportScreen,
+    },
+  ],
   slots: { weightRows: [ImportRow] },
 };

@@ -5,5 +5,12 @@ import { useNavigator } from '../../../navigation/index.ts';
 
 export function ImportRow(): ReactNode {
   const navigator = useNavigator();
-  return <ListRow start={<IconDisc icon={FileUp} />} title="Import weight history" detail="From another app or a spreadsheet" onPress={() => navigator.navigate('ImportWeights')} />;
+  return (
+    <ListRow
+      start={<IconDisc icon={FileUp} />}
+      title="Import weight history"
+      detail="From another app or a spreadsheet"
+      onPress={() => navigator.navigate('ImportWeights')}
+    />
+  );
 }

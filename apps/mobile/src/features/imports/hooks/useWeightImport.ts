@@ -1,4 +1,11 @@
-import { checkImportSize, type ImportAnswers, type ImportQuestion, readWeightHistory, type WeighIn, type WeightHistory } from '@stepwell/domain';
+import {
+  checkImportSize,
+  type ImportAnswers,
+  type ImportQuestion,
+  readWeightHistory,
+  type WeighIn,
+  type WeightHistory,
+} from '@stepwell/domain';
 import { useMutation } from '@tanstack/react-query';
 import { useLogs, useLogStore, usePorts } from '../../../hooks/index.ts';
 import { messageOf } from '../../../services/http.ts';
@@ -43,7 +50,10 @@ export function useWeightImport(): WeightImport {
     },
   });
   const reading = data?.reading;
-  const preview = reading && 'entries' in reading ? { ...reading, added: reading.entries.filter(({ date }) => !logged.has(date)) } : undefined;
+  const preview =
+    reading && 'entries' in reading
+      ? { ...reading, added: reading.entries.filter(({ date }) => !logged.has(date)) }
+      : undefined;
 
   return {
     question: reading && 'asks' in reading ? reading : undefined,
@@ -51,6 +61,7 @@ export function useWeightImport(): WeightImport {
     error: error ? messageOf(error) : undefined,
     pickFile: () => mutate(undefined),
     answer: answer => data && mutate({ text: data.text, answers: { ...data.answers, ...answer } }),
-    save: () => logs.saveAll('weight', preview?.added.map(entry => ({ ...entry, id: entry.date })) ?? []),
+    save: () =>
+      logs.saveAll('weight', preview?.added.map(entry => ({ ...entry, id: entry.date })) ?? []),
   };
 }

@@ -1,7 +1,15 @@
 import { countOf, type ImportQuestion } from '@stepwell/domain';
 import FileUp from 'lucide-react-native/icons/file-up';
 import type { ReactNode } from 'react';
-import { Button, Card, EmptyState, FailureBanner, Screen, Text, toast } from '../../../components/index.ts';
+import {
+  Button,
+  Card,
+  EmptyState,
+  FailureBanner,
+  Screen,
+  Text,
+  toast,
+} from '../../../components/index.ts';
 import { useNavigator } from '../../../navigation/index.ts';
 import { ImportPreview } from '../components/ImportPreview.tsx';
 import { useWeightImport } from '../hooks/useWeightImport.ts';
@@ -30,7 +38,11 @@ export function ImportScreen(): ReactNode {
       footer={
         <>
           {count > 0 && <Button text={`Add ${countOf(count, 'weight')}`} onPress={add} />}
-          {question || preview ? <Button text="Choose another file" look="grey" onPress={pickFile} /> : <Button text="Choose a file" onPress={pickFile} />}
+          {question || preview ? (
+            <Button text="Choose another file" look="grey" onPress={pickFile} />
+          ) : (
+            <Button text="Choose a file" onPress={pickFile} />
+          )}
         </>
       }
     >
@@ -47,7 +59,12 @@ export function ImportScreen(): ReactNode {
           <Text variant="heading">{QUESTIONS[question.asks]}</Text>
           <Text color="muted">{question.cause}</Text>
           {question.choices.slice(0, MOST_CHOICES).map(choice => (
-            <Button key={choice.text} text={choice.text} look="tinted" onPress={() => answer(choice.answer)} />
+            <Button
+              key={choice.text}
+              text={choice.text}
+              look="tinted"
+              onPress={() => answer(choice.answer)}
+            />
           ))}
         </Card>
       )}

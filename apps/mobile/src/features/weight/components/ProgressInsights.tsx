@@ -3,6 +3,7 @@ import {
   bmiOf,
   bmiText,
   type DoseStep,
+  doseTally,
   doseText,
   type PlainDate,
   type Profile,
@@ -18,8 +19,8 @@ import {
 import type { ReactNode } from 'react';
 import { ListRow, RowCard, Section, Text } from '../../../components/index.ts';
 import { useToday, useUnits } from '../../../hooks/index.ts';
+import { useDoses } from '../../treatment/hooks/useDoses.ts';
 import { useDoseSteps } from '../hooks/useDoseSteps.ts';
-import { useDoseTally } from '../hooks/useDoseTally.ts';
 
 function Fact({
   title,
@@ -56,7 +57,7 @@ export function ProgressInsights({ member, weights }: ProgressInsightsProps): Re
   const units = useUnits();
   const today = useToday();
   const steps = useDoseSteps(member.userId).filter(({ from, until }) => from !== until);
-  const doses = useDoseTally(member.userId);
+  const doses = doseTally(useDoses(member.userId).data ?? []);
   const progress = weightProgress(member, weights.at(-1)?.weightKg);
   const change = (kg: number | undefined): string | undefined =>
     kg === undefined ? undefined : weightChangeText(kg, units);
