@@ -63,34 +63,36 @@ export function FoundFoods({
   );
 }
 
-/** What is offered before anything is typed. */
+/** What is offered before anything is typed. "Create food" stays at the top, clear of the keyboard. */
 export function FamiliarFoods({ onPick, onCreate }: ListProps): ReactNode {
   const recent = useRecentHelpings();
+  const own = useLogs('food');
   return (
     <>
-      {recent.length > 0 ? (
-        <Section title="Recent">
-          <RowCard>
-            {recent.map(helping => (
-              <FoodRow key={helping.food.id} {...helping} onPick={onPick} />
-            ))}
-          </RowCard>
-        </Section>
-      ) : (
-        <EmptyState
-          icon={Search}
-          color="calories"
-          title="What did you have?"
-          text="Type a food or a drink. The search works offline too."
-        />
-      )}
-      <Section title="Your foods" action={<LinkButton text="Create food" onPress={onCreate} />}>
-        <LatestRows
-          items={useLogs('food')}
-          noun="foods of your own"
-          renderRow={food => <FoodRow key={food.id} food={food} onPick={onPick} />}
-        />
+      <Section title="Recent" action={<LinkButton text="Create food" onPress={onCreate} />}>
+        <RowCard>
+          {recent.map(helping => (
+            <FoodRow key={helping.food.id} {...helping} onPick={onPick} />
+          ))}
+        </RowCard>
+        {recent.length === 0 && (
+          <EmptyState
+            icon={Search}
+            color="calories"
+            title="What did you have?"
+            text="Type a food or a drink. What you log shows here next time."
+          />
+        )}
       </Section>
+      {own.length > 0 && (
+        <Section title="Your foods">
+          <LatestRows
+            items={own}
+            noun="foods"
+            renderRow={food => <FoodRow key={food.id} food={food} onPick={onPick} />}
+          />
+        </Section>
+      )}
     </>
   );
 }
