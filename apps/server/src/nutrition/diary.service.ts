@@ -3,11 +3,13 @@ import {
   type DiaryComment,
   type Food,
   foodSearch,
+  formatDate,
   futureError,
   momentIn,
   type NewDiaryComment,
   Problem,
 } from '@stepwell/domain';
+import { MessagesService } from '../chat/messages.service.ts';
 import { LogReader } from '../logs/logReader.ts';
 import type { Actor } from '../platform/access/actor.ts';
 import { Database } from '../platform/database/database.ts';
@@ -26,6 +28,7 @@ export class DiaryService {
     private readonly clock: Clock,
     private readonly logs: LogReader,
     private readonly profiles: ProfileService,
+    private readonly messages: MessagesService,
     private readonly changes: Changes,
   ) {}
 
@@ -53,6 +56,9 @@ export class DiaryService {
         values (${memberId}, ${id}, ${date}, ${text}, ${coach.id}, ${coach.displayName}, ${moment.now})
         on conflict do nothing returning id`;
       if (!added) return;
+      const inChat = `On your food diary for ${formatDate(date, 'EEEE d MMMM')}: ${text}`;
+      const thread = { memberId, kind: 'coach' } as const;
+      await this.messages.post(tx, coach, thread, { kind: 'comment', text: inChat });
       this.changes.inRecord(tx, 'nutrition', memberId);
     });
   }

@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 import { TypeOrmModule } from '@nestjs/typeorm';
+import { ChatModule } from '../chat/chat.module.ts';
 import { LogsModule } from '../logs/logs.module.ts';
 import { ProfileModule } from '../profile/profile.module.ts';
 import { DiaryService } from './diary.service.ts';
@@ -7,7 +8,7 @@ import { DiaryCommentEntity } from './diaryComment.entity.ts';
 import { NutritionController } from './nutrition.controller.ts';
 
 @Module({
-  imports: [TypeOrmModule.forFeature([DiaryCommentEntity]), LogsModule, ProfileModule],
+  imports: [TypeOrmModule.forFeature([DiaryCommentEntity]), ChatModule, LogsModule, ProfileModule],
   controllers: [NutritionController],
   providers: [DiaryService],
 })

@@ -1,5 +1,7 @@
 import fc from 'fast-check';
+import Papa from 'papaparse';
 import { describe, expect, it } from 'vitest';
+import searches from './fixtures/searches.csv?raw';
 import { bundledFoods } from './foods/index.ts';
 import { foodSearch } from './search.ts';
 
@@ -57,6 +59,18 @@ it('finds a member’s own foods whatever the accents and word order', () => {
 it('puts a staple before the dishes that are made of it', () => {
   const findOwn = searchAmong('Apple pie', 'Apple juice', 'Pineapple', 'Apple, raw');
   expect(findOwn('apple')[0]).toBe('Apple, raw');
+});
+
+// The searches and the USDA codes that answer them are model-labelled.
+it('has the food that was meant in the first three for at least 90 % of everyday searches', () => {
+  const search = foodSearch([]);
+  const { data } = Papa.parse(searches.trim(), { header: true });
+  const answered = data.filter(({ query, codes }) =>
+    search(query)
+      .slice(0, 3)
+      .some(({ id }) => codes.includes(id.replace('usda-', ''))),
+  );
+  expect(answered.length / data.length).toBeGreaterThanOrEqual(0.9);
 });
 
 it('finds every bundled food among the first three for its own name', () => {

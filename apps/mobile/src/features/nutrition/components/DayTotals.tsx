@@ -9,7 +9,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { Card, Column, Row, Text } from '../../../components/index.ts';
-import { useToday } from '../../../hooks/index.ts';
 import { pale, useColors } from '../../../theme/index.ts';
 import { useTargets } from '../../plans/hooks/useTargets.ts';
 import { MacroBars } from './MacroBars.tsx';
@@ -48,13 +47,15 @@ function EnergyRing({ kcal, target }: { kcal: number; target?: number }): ReactN
 interface DayTotalsProps {
   memberId: string;
   date: PlainDate;
+  /** The member's, whoever is looking. */
+  today: PlainDate;
   totals: Nutrients;
 }
 
 /** A day against the plan that was in force on it. */
-export function DayTotals({ memberId, date, totals }: DayTotalsProps): ReactNode {
+export function DayTotals({ memberId, date, today, totals }: DayTotalsProps): ReactNode {
   const targets = useTargets(memberId, date);
-  const isToday = date === useToday();
+  const isToday = date === today;
   return (
     <Card>
       <Row gap="lg" role="group" aria-label="Day total">

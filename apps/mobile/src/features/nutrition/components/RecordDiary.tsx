@@ -34,7 +34,7 @@ export function RecordDiary({ member }: OfMember): ReactNode {
           const meals = all.filter(meal => meal.date === date);
           return (
             <>
-              <DayTotals memberId={userId} date={date} totals={mealTotals(meals)} />
+              <DayTotals memberId={userId} date={date} today={today} totals={mealTotals(meals)} />
               <MealSlots meals={meals} />
             </>
           );

@@ -34,7 +34,7 @@ export function FoodDiaryScreen(): ReactNode {
       {weekAround(date, today).to < today && (
         <LinkButton text="Back to today" onPress={() => show(today)} />
       )}
-      <DayTotals memberId={userId} date={date} totals={mealTotals(meals)} />
+      <DayTotals memberId={userId} date={date} today={today} totals={mealTotals(meals)} />
       <DayComments memberId={userId} date={date} />
       <MealSlots
         meals={meals}
