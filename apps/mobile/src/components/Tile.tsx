@@ -44,7 +44,7 @@ export function Tile({
           </Text>
         </Row>
         {invitation ? (
-          <Text weight="semibold" color="accent">
+          <Text variant="label" weight="semibold" color="accent">
             {invitation}
           </Text>
         ) : (

@@ -30,7 +30,7 @@ export function weightAtPercentLost(startKg: number, percent: number): number {
 
 // Whole grams: in floating-point kilograms, 82 down to 77.9 falls just short of 5 %. One gram is
 // allowed, because an exact 5 % in pounds can miss the line by that much once converted.
-function hasLost(percent: number, startKg: number, weightKg: number): boolean {
+export function hasLost(percent: number, startKg: number, weightKg: number): boolean {
   return (toGrams(weightKg) - 1) * 100 < toGrams(startKg) * (100 - percent);
 }
 

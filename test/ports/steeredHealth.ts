@@ -1,5 +1,5 @@
 /** A health store that tests steer. `answer` is what the member will say when asked. */
-export const healthStore = {
+export const steeredHealth = {
   name: 'Health store',
   answer: 'granted',
   permission: 'none',
