@@ -37,7 +37,7 @@ async function logMetrics(story: Story, member: SampleMember, lastDaysAgo: numbe
   const steps = days.map(({ ago, date }) =>
     dailyStepsLog(
       date,
-      ago === 0 ? 5120 : 3500 + upTo(4000, 'stride') + upTo(4500, 'steps', ago),
+      ago === 0 ? 5120 : 3500 + upTo(4000, 'habit') + upTo(4500, 'steps', ago),
       ago === 0 ? 'manual' : 'health_store',
     ),
   );

@@ -1,7 +1,9 @@
 import { logRoutes } from '@stepwell/domain';
 import { beforeEach, it } from 'vitest';
+import { logMeal } from '../scenes/nutrition.ts';
 import { publishCarePlan } from '../scenes/plans.ts';
 import { expect, startBrowserClinic } from '../support/browser.ts';
+import { openRecord } from './steps/caseload.ts';
 import { logGlassOfWater } from './steps/metrics.ts';
 import { logWeight } from './steps/weight.ts';
 
@@ -56,6 +58,7 @@ it('adds up what two devices logged apart', async () => {
   await offline.setOffline(true);
   await logWeight(offline, '92.3');
   await logGlassOfWater(offline);
+  const { kcal } = await logMeal(member, { date: '2027-01-08', slot: 'breakfast' });
   await online.row('Water').click();
   await online.tap('+500 ml');
   await online.tap('Back');
@@ -64,6 +67,7 @@ it('adds up what two devices logged apart', async () => {
   for (const device of [offline, online]) {
     await expect(device.row('Water 750')).toBeVisible();
     await expect(device.row('Weight', '92.3')).toBeVisible();
+    await expect(device.row(`Calories ${Math.round(kcal)}`)).toBeVisible();
   }
 });
 
@@ -121,4 +125,23 @@ it('logs, edits and deletes in each tracker, in the member’s units', async () 
     .poll(() => stored(member, 'sleep'))
     .toMatchObject([{ start: '2027-01-06T23:10:00.000Z', minutes: 440 }]);
   expect(await stored(member, 'measurement')).toMatchObject([{ waistCm: 97.155, hipCm: null }]);
+});
+
+it('shows the coach every tracker, read-only and by the member’s clock', async () => {
+  const member = await clinic.addMember({ displayName: 'Kai Marsh', timeZone: 'Asia/Tokyo' });
+  const date = '2027-01-07';
+  await member.log('measurement', 'tape', { date, waistCm: 98.5 });
+  await member.log('water', 'glass', { date, ml: 330 });
+  await member.log('sleep', 'night', {
+    start: '2027-01-06T14:00:00Z',
+    end: '2027-01-06T21:30:00Z',
+  });
+  await member.log('activity', 'walk', { date, activityType: 'walking', minutes: 40, steps: 4100 });
+  const app = await clinic.open(clinic.coach);
+  await openRecord(app, member, 'Logs');
+  for (const words of ['Waist 98.5 cm', '330 ml', '23:00 – 06:30', 'Walking', '4,100 steps']) {
+    await expect(app.text(words)).toBeVisible();
+    await expect(app.row(words)).toBeHidden();
+  }
+  expect(await app.accessibilityFaults()).toEqual([]);
 });

@@ -13,7 +13,7 @@ const TypedSteps = z.object({ steps: typedNumber({ thousands: true }).pipe(StepC
 function useHintFor(date: PlainDate): string {
   const logged = useLog('activity', dailyStepsLog(date, 0, 'manual').id)?.steps;
   return logged
-    ? `This replaces the ${countOf(logged, 'step')} logged so far.`
+    ? `Replaces the ${countOf(logged, 'step')} so far.`
     : 'Enter the total for the day.';
 }
 

@@ -1,5 +1,6 @@
 import type { MetricType } from '@stepwell/domain';
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { Segments } from '../../../components/index.ts';
 import { useNavigator, useParams } from '../../../navigation/index.ts';
 import { TrackerPage } from '../components/TrackerPage.tsx';
@@ -11,6 +12,8 @@ const TABS = Object.fromEntries(
   [measurements, water, sleep, activity].map(({ type, title }) => [type, title]),
 );
 
+const NARROW_PHONE = 360;
+
 function MetricsTab<T extends MetricType>({
   tracker,
   children,
@@ -19,10 +22,11 @@ function MetricsTab<T extends MetricType>({
   children?: ReactNode;
 }): ReactNode {
   const navigator = useNavigator();
+  const isNarrow = useWindowDimensions().width < NARROW_PHONE;
   const tabs = (
     <Segments<MetricType>
       label="Metrics"
-      options={TABS}
+      options={isNarrow ? { ...TABS, measurement: 'Body' } : TABS}
       value={tracker.type}
       onChange={tab => navigator.setParams({ tab })}
     />
