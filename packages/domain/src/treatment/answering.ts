@@ -12,13 +12,11 @@ import { type Dose, takenDoses, unansweredDose } from './schedule.ts';
 
 const NIGHT_ENDS = '06:00';
 
-/** Just after midnight, yesterday's open dose comes first while it is the nearer one. */
+/** Just after midnight, yesterday's dose still counts as the day's while it is the nearer one. */
 function doseOfTheDay(doses: readonly Dose[], { now, today, timeZone }: Moment): Dose | undefined {
   const yesterday = plusDays(today, -1);
   const todays = doses.findLast(({ dueDate }) => dueDate === today);
-  const lastEvenings = doses.find(
-    ({ dueDate, status }) => dueDate === yesterday && status === 'due',
-  );
+  const lastEvenings = doses.findLast(({ dueDate }) => dueDate === yesterday);
   if (!todays || !lastEvenings || wallClock(now, timeZone).time >= NIGHT_ENDS) return todays;
   return msBetween(lastEvenings.dueAt, now) < msBetween(now, todays.dueAt) ? lastEvenings : todays;
 }

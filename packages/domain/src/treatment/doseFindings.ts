@@ -103,7 +103,7 @@ const missedInARow: Rule = ({ doses, moment }) => {
   return {
     kind: 'missed_in_a_row',
     evidence,
-    text: `${latest.length} doses ${how} in a row`,
+    text: `${latest.length} doses ${how} in a row, to ${formatDate(evidence, 'd MMM')}`,
     ...FOR_DOCTOR,
   };
 };

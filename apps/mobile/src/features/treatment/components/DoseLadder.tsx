@@ -88,7 +88,7 @@ export function DoseLadder({
       </ScrollView>
       {goesOn && (
         <Text variant="secondary" color="muted">
-          Your dose changes only when your doctor changes it.
+          Only your doctor changes your dose.
         </Text>
       )}
     </Card>
