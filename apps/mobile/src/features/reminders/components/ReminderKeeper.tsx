@@ -6,7 +6,6 @@ import { useKeptReminders } from '../hooks/useKeptReminders.ts';
 const TAB_OPENED = {
   dose: 'Treatment',
   weigh_in: 'Weight',
-  water: 'Today',
   closing: 'Today',
 } as const;
 
@@ -19,6 +18,7 @@ export function ReminderKeeper(): ReactNode {
     () =>
       notifier.onTap(kind => {
         if (kind === 'visit') navigator.navigate('Consultations');
+else if (kind === 'water') navigator.navigate('Metrics', { tab: 'water' });
         else navigator.navigate('Tabs', { screen: TAB_OPENED[kind] }, { pop: true });
       }),
     [notifier, navigator],

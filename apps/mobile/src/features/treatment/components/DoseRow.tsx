@@ -27,18 +27,19 @@ const LOOKS = {
 interface DoseRowProps {
   dose: Dose;
   moment: Moment;
+  /** A medicine that the screen already names. */
+  usualMedicine?: string;
 }
 
 export function DoseRow({
   dose,
-  moment,
-  ...row
+  moment, usualMedicine, ...row
 }: DoseRowProps & { footer?: ReactNode; onPress?: () => void }): ReactNode {
   const { status, dueDate, dueAt, takenAt, site, reason } = dose;
   const { icon, tone } = LOOKS[status];
   const onAnotherDay = takenAt && dateIn(takenAt, moment.timeZone) !== dueDate;
   const details = [
-    doseText(dose),
+    dose.medicine === usualMedicine ? `${dose.doseMg} mg` : doseText(dose),
     site && siteName(site),
     reason,
     onAnotherDay && `due ${shortDate(dueDate, moment.today)}`,
@@ -56,15 +57,12 @@ export function DoseRow({
 
 /** The member's own, which opens to be logged or changed. */
 export function OwnDoseRow({
-  dose,
-  moment,
-  onOpen,
-}: DoseRowProps & { onOpen: (request: DoseRequest) => void }): ReactNode {
+  dose, onOpen, ...row }: DoseRowProps & { onOpen: (request: DoseRequest) => void }): ReactNode {
   const status = dose.status === 'skipped' ? 'skipped' : 'taken';
   return (
     <DoseRow
       dose={dose}
-      moment={moment}
+      {...row}
       footer={<SyncMark entry={useLog('dose', dose.id)} />}
       onPress={() => onOpen({ dose, status })}
     />

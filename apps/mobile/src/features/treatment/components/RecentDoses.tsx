@@ -41,7 +41,7 @@ export function RecentDoses({
           .slice(-DOSES_SHOWN)
           .reverse()
           .map(dose => (
-            <OwnDoseRow key={dose.id} dose={dose} moment={moment} onOpen={onOpen} />
+            <OwnDoseRow key={dose.id} dose={dose} moment={moment} usualMedicine={treatment.current?.medicine} onOpen={onOpen} />
           ))}
       </RowCard>
     </Section>

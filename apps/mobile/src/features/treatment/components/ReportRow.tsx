@@ -53,7 +53,7 @@ function ReportRow({
   report,
   end,
   children,
-}: Pick<ReportProps, 'report'> & { end: ReactNode; children?: ReactNode }): ReactNode {
+}: Pick<ReportProps, 'report'> & { end?: ReactNode; children?: ReactNode }): ReactNode {
   const day = dayName(report.date, useToday());
   const appetite = report.type === 'symptom' && report.appetite;
   return (
@@ -107,5 +107,5 @@ export function StaffReportRow({ report, receipts: { isSeen, markSeen } }: Repor
       onPress={() => markSeen([report])}
     />
   );
-  return <ReportRow report={report} end={offer} />;
+  return <ReportRow report={report}>{offer && <Row>{offer}</Row>}</ReportRow>;
 }
