@@ -21,3 +21,15 @@ export async function resolveFlag(staff, member, kind, note = 'Spoke with them.'
   const params = await flagAddress(staff, member, kind);
   await staff.api(caseloadRoutes.resolve, { params, body: { note } });
 }
+
+/** Today's weight. At the usual test height, 55 kg raises `low_bmi` for the doctor and the coach. */
+export function weighIn(clinic, member, weightKg) {
+  const date = clinic.today();
+  return member.log('weight', date, { date, weightKg });
+}
+
+/** Gives the member to this doctor, or to none. */
+export async function assign(clinic, member, doctor) {
+  await clinic.db.sql`update profiles set doctor_id = ${doctor?.id} where member_id = ${member.id}`;
+  await clinic.db.sql`update member_records set assess_at = ${clinic.clock.now()} where member_id = ${member.id}`;
+}

@@ -38,9 +38,10 @@ export function caseloadGroupOf(flags: readonly FlagSummary[]): CaseloadGroup {
   return flags[0]?.urgency ?? 'none';
 }
 
+const ACRONYMS: Record<string, string> = { bmi: 'BMI', glp1: 'GLP-1' };
+
 /** "Missed dose" for `missed_dose`, so that a new rule gets its filter with no list to extend. */
 export function flagKindName(kind: string): string {
-  return kind
-    .replaceAll('_', ' ')
-    .replace(/\bbmi\b|\bglp(?=1)|^./g, letters => letters.toUpperCase());
+  const words = kind.split('_').map(word => ACRONYMS[word] ?? word);
+  return words.join(' ').replace(/^./, letter => letter.toUpperCase());
 }

@@ -1,17 +1,45 @@
 import { dayAndTime, type Flag } from '@stepwell/domain';
+import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
-import { Button, Card, Column, IconDisc, Row, Text } from '../../../components/index.ts';
-import { useMoment } from '../../../hooks/index.ts';
+import { Button, Card, Column, dial, IconDisc, Row, Text } from '../../../components/index.ts';
+import { useMoment, useSession } from '../../../hooks/index.ts';
 import type { OfMember } from '../../../navigation/index.ts';
+import { useMarkOpened, useMemberPhone } from '../hooks/useFlags.ts';
 import { flagLook } from './flagLook.ts';
+
+function CallButton({ member }: OfMember): ReactNode {
+  const phone = useMemberPhone(member.userId);
+  const markOpened = useMarkOpened(member.userId);
+  if (phone === null) {
+    return (
+      <Text variant="secondary" selectable style={{ width: '100%' }}>
+        {`No number to call: the medical history is unanswered. E-mail: ${member.email}`}
+      </Text>
+    );
+  }
+  return (
+    <Button
+      text={phone ? `Call ${phone}` : 'Call'}
+      icon={Phone}
+      small
+      grow
+      disabled={!phone}
+      onPress={() => {
+        markOpened();
+        if (phone) void dial(phone);
+      }}
+    />
+  );
+}
 
 interface UrgentFlagCardProps extends OfMember {
   flag: Flag;
   onResolve: () => void;
 }
 
-export function UrgentFlagCard({ flag, onResolve }: UrgentFlagCardProps): ReactNode {
+export function UrgentFlagCard({ member, flag, onResolve }: UrgentFlagCardProps): ReactNode {
   const moment = useMoment();
+  const { role } = useSession().account;
   return (
     <Card tone="danger">
       <Row gap="md">
@@ -24,14 +52,8 @@ export function UrgentFlagCard({ flag, onResolve }: UrgentFlagCardProps): ReactN
         </Column>
       </Row>
       <Row wrap>
-        <Button
-          text="Resolve"
-          label={`Resolve: ${flag.text}`}
-          look="plain"
-          small
-          grow
-          onPress={onResolve}
-        />
+        {role === 'doctor' && <CallButton member={member} />}
+        <Button text="Resolve" label={`Resolve: ${flag.text}`} look="plain" small grow onPress={onResolve} />
       </Row>
     </Card>
   );
