@@ -51,6 +51,15 @@ export class PlanRecords {
     return db.manager.find(PlanCheckEntity, { where: { userId }, order: { createdAt: 'ASC' } });
   }
 
+  /** The current versions, followed by every check. */
+  async decisions(userId: string, db: Database): Promise<PlanDecision[]> {
+    const current = [
+      await this.current(userId, 'care', db),
+      await this.current(userId, 'diet', db),
+    ];
+    return [...current.flatMap(plan => plan ?? []), ...(await this.checks(userId, db))];
+  }
+
   async member(memberId: string, db = this.db): Promise<AssessedMember> {
     const profile = await this.profiles.get(memberId, db);
     return { profile, moment: momentIn(this.clock.now(), profile.timeZone) };

@@ -1,4 +1,13 @@
-import type { Instant, PlainDate, PlanContent, PlanDecision, PlanKind } from '@stepwell/domain';
+import type {
+  Instant,
+  PeriodFigures,
+  PlainDate,
+  PlanContent,
+  PlanDecision,
+  PlanKind,
+  PlanTemplate,
+  ProgressReview,
+} from '@stepwell/domain';
 import { Column, Entity, PrimaryGeneratedColumn } from 'typeorm';
 import { InstantColumn } from '../platform/database/columns.ts';
 
@@ -28,3 +37,18 @@ export class PlanVersionEntity extends DecisionEntity {
 
 @Entity('plan_checks')
 export class PlanCheckEntity extends DecisionEntity {}
+
+@Entity('progress_reviews')
+export class ProgressReviewEntity extends AuthoredEntity implements ProgressReview {
+  @Column('text') text!: string;
+  @Column('text', { array: true }) recommendations!: string[];
+  @Column('jsonb') figures!: PeriodFigures;
+}
+
+@Entity('plan_templates')
+export class PlanTemplateEntity implements PlanTemplate {
+  @PrimaryGeneratedColumn('uuid') id!: string;
+  @Column('uuid') ownerId!: string;
+  @Column('text') name!: string;
+  @Column('jsonb') content!: PlanContent;
+}

@@ -20,16 +20,19 @@ export interface ProgressFacts {
   moment: Moment;
 }
 
-export function planStanding({
-  profile,
-  weights,
-  prescriptions,
-  moment,
-}: ProgressFacts): Pick<PlanDecision, 'weightKg' | 'dose' | 'milestoneIds'> {
+export function doseInForce({ prescriptions, moment }: ProgressFacts): PlanDecision['dose'] {
   const prescription = prescriptionAt(prescriptions, moment.now);
+  return prescription?.status === 'active' ? doseText(prescription) : null;
+}
+
+/** Where the member stands, as a decision records it. */
+export function planStanding(
+  facts: ProgressFacts,
+): Pick<PlanDecision, 'weightKg' | 'dose' | 'milestoneIds'> {
+  const { profile, weights } = facts;
   return {
     weightKg: weights.at(-1)?.weightKg ?? profile.startWeightKg,
-    dose: prescription?.status === 'active' ? doseText(prescription) : null,
+    dose: doseInForce(facts),
     milestoneIds: findMilestones(profile, weights).map(({ id }) => id),
   };
 }
