@@ -1,5 +1,6 @@
 import { diffArrays } from 'diff';
-import { MealSuggestion, type PlanContent } from './content.ts';
+import { MealSlot } from '../nutrition/logs.ts';
+import type { MealSuggestion, PlanContent } from './content.ts';
 import { TARGET_KEYS, type TargetKey } from './targets.ts';
 
 // Beyond this, a comparison is slow and reads no better than the two whole texts.
@@ -17,7 +18,7 @@ export interface WordingChange {
   added: boolean;
   text: string;
   /** Of a meal suggestion. */
-  slot?: MealSuggestion['slot'];
+  slot?: MealSlot;
 }
 
 export interface PlanChanges {
@@ -47,17 +48,14 @@ function textChanges(before: string, after: string): WordingChange[] {
 }
 
 function mealChanges(before: MealSuggestion[], after: MealSuggestion[]): WordingChange[] {
-  return MealSuggestion.shape.slot.options.flatMap(slot =>
+  return MealSlot.options.flatMap(slot =>
     differingRuns(suggestionsFor(before, slot), suggestionsFor(after, slot)).flatMap(
       ({ added, value }) => value.map(text => ({ added, text, slot })),
     ),
   );
 }
 
-export function suggestionsFor(
-  meals: readonly MealSuggestion[],
-  slot: MealSuggestion['slot'],
-): string[] {
+export function suggestionsFor(meals: readonly MealSuggestion[], slot: MealSlot): string[] {
   return meals.filter(meal => meal.slot === slot).map(({ suggestion }) => suggestion);
 }
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { requiredText } from '../api/index.ts';
 import type { Role } from '../auth/index.ts';
-import { mealLog } from '../nutrition/logs.ts';
+import { MealSlot } from '../nutrition/logs.ts';
 import { impossibleMacros } from './energy.ts';
 import { PlanTargets } from './targets.ts';
 
@@ -31,7 +31,7 @@ export const CarePlanFields = PlanTargets.extend({
 });
 
 export const MealSuggestion = z.object({
-  slot: mealLog.fields.shape.slot,
+  slot: MealSlot,
   suggestion: requiredText(2000, 'Write the suggestion.'),
 });
 export type MealSuggestion = z.infer<typeof MealSuggestion>;

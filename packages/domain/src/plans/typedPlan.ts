@@ -1,19 +1,20 @@
 import { z } from 'zod';
 import { typedNumber } from '../numbers/index.ts';
+import { MealSlot } from '../nutrition/logs.ts';
 import { suggestionsFor } from './changes.ts';
 import { CarePlanFields, MealSuggestion, PlanContent, type PlanKind } from './content.ts';
 import { ProgressReviewInput } from './progressReviews.ts';
 import { eachTarget, PlanTargets, type TargetKey } from './targets.ts';
 
-type Slot = MealSuggestion['slot'];
-const SLOTS = MealSuggestion.shape.slot.options;
-
 /** The plan editor's fields as typed, which is also what its draft holds. */
 export type TypedPlan = Record<TargetKey | 'text' | 'reason' | 'reviewOn', string> &
-  Record<Slot, string[]> & { basedOn: number };
+  Record<MealSlot, string[]> & { basedOn: number };
 
-function eachSlot<T>(valueOf: (slot: Slot) => T): Record<Slot, T> {
-  return Object.fromEntries(SLOTS.map(slot => [slot, valueOf(slot)])) as Record<Slot, T>;
+function eachSlot<T>(valueOf: (slot: MealSlot) => T): Record<MealSlot, T> {
+  return Object.fromEntries(MealSlot.options.map(slot => [slot, valueOf(slot)])) as Record<
+    MealSlot,
+    T
+  >;
 }
 
 /** A list of text boxes: empty ones are left out, and a fault in any shows at the whole list. */
@@ -36,17 +37,21 @@ const typedCare = z
 const typedDiet = z
   .object(eachSlot(() => typedLines(z.array(MealSuggestion.shape.suggestion))))
   .transform((slots, context) => {
-    const meals = SLOTS.flatMap(slot => slots[slot].map(suggestion => ({ slot, suggestion })));
+    const meals = MealSlot.options.flatMap(slot =>
+      slots[slot].map(suggestion => ({ slot, suggestion })),
+    );
     const { data, error } = PlanContent.safeParse({ kind: 'diet', meals });
     for (const { message } of error?.issues ?? [])
       context.addIssue({ code: 'custom', path: ['breakfast'], message });
     return data ?? z.NEVER;
   });
 
+/** Reads the fields of one kind of plan, and passes over the rest. */
 export function typedPlan(kind: PlanKind): z.ZodType<PlanContent, TypedPlan> {
-  return z
-    .custom<TypedPlan>()
-    .pipe((kind === 'care' ? typedCare : typedDiet) as z.ZodType<PlanContent>);
+  return (kind === 'care' ? typedCare : typedDiet) as z.ZodType as z.ZodType<
+    PlanContent,
+    TypedPlan
+  >;
 }
 
 export function planAsTyped(content: PlanContent | undefined, basedOn: number): TypedPlan {

@@ -9,10 +9,12 @@ import { eachTarget, type PlanTargets } from './targets.ts';
 
 const NOT_A_VERSION = 'Give the number of the current version, or 0 if there is none.';
 
+export const PlanReason = text(500);
+
 /** What publishing takes besides the content. */
 export const PlanRelease = z.object({
   basedOn: z.int(NOT_A_VERSION).min(0, NOT_A_VERSION),
-  reason: optional(text(500)),
+  reason: optional(PlanReason),
   /** Of a care plan. */
   reviewOn: optional(PlainDate),
   lowTargetsConfirmed: z.boolean().default(false),

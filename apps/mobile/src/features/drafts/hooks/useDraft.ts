@@ -5,7 +5,6 @@ import { useStore } from 'zustand';
 import { useSession } from '../../../hooks/index.ts';
 import { noteSaved, savedDraftsQuery } from '../service/savedDrafts.ts';
 import { isAt, type UnsavedDraft, unsavedDrafts } from '../store/unsavedDrafts.ts';
-import { useDraftSaving } from './useDraftSaving.ts';
 
 export interface Draft {
   /** Null while nothing has been written. */
@@ -41,7 +40,6 @@ export function useDraft(memberId: string, key: string): DraftQuery {
     ...savedDraftsQuery(session, memberId),
     refetchOnMount: 'always',
   });
-  useDraftSaving();
 
   // Once open it stays open, so that no later failure takes an editor away.
   const [openFor, setOpenFor] = useState<string>();
