@@ -1,6 +1,6 @@
 import type { Assessment, Finding } from '../caseload/finding.ts';
 import { RATE_DAYS, weeklyRate } from '../insights/index.ts';
-import { prescriptionAt } from '../prescribing/index.ts';
+import { doseText, prescriptionAt } from '../prescribing/index.ts';
 import { daysBetween, formatDate, instantAt } from '../time/index.ts';
 import { findMilestones, weightProgress } from '../weight/index.ts';
 import type { PlanKind } from './content.ts';
@@ -9,6 +9,7 @@ import type { PlanDecision } from './versions.ts';
 
 const PLATEAU_LOSS_SHARE = 0.005;
 const PLATEAU_SPAN_DAYS = 21;
+const STARTING_DAYS = 7;
 
 /** Why a plan needs another look. */
 export type PlanPrompt = Pick<Finding, 'evidence' | 'text'>;
@@ -36,13 +37,23 @@ const plateau: Rule = ({ profile, weights }, last) => {
   };
 };
 
+/** A plan and the first prescription are written together, in either order. */
+function doseWrittenFor(
+  { prescriptions: [first] }: ProgressFacts,
+  last: PlanDecision,
+): string | null {
+  const startedWithPlan =
+    first &&
+    first.effectiveAt >= last.createdAt &&
+    daysBetween(last.date, first.effectiveOn) <= STARTING_DAYS;
+  return startedWithPlan ? doseText(first) : last.dose;
+}
+
 const doseChanged: Rule = (facts, last) => {
   const prescription = prescriptionAt(facts.prescriptions, facts.moment.now);
   const dose = doseInForce(facts);
-  if (!prescription || dose === last.dose) return undefined;
-  // A plan and the first prescription are written in one sitting, in either order.
-  if (prescription.version === 1 && daysBetween(last.date, prescription.effectiveOn) <= 7)
-    return undefined;
+  if (!prescription || prescription.effectiveAt < last.createdAt) return undefined;
+  if (dose === doseWrittenFor(facts, last)) return undefined;
   return {
     evidence: `dose:${prescription.version}`,
     text: dose ? 'dose changed' : `treatment ${prescription.status}`,
@@ -98,7 +109,10 @@ export function assessPlans(facts: ProgressFacts, decisions: readonly PlanDecisi
   const flag = (plan: PlanKind, kind: string, audience: Finding['audience']): Finding[] => {
     const prompts = planPrompts(plan, facts, decisions);
     if (prompts.length === 0) return [];
-    const causes = [lastPlanDecision(decisions, plan)?.id, ...prompts.map(p => p.evidence)];
+    const causes = [
+      lastPlanDecision(decisions, plan)?.id,
+      ...prompts.map(({ evidence }) => evidence),
+    ];
     const text = `${PLAN_DUE_TITLES[plan]}: ${prompts.map(prompt => prompt.text).join(', ')}`;
     return [{ kind, evidence: causes.join(' ').trim(), urgency: 'follow_up', text, audience }];
   };

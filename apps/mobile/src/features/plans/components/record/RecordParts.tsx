@@ -44,15 +44,12 @@ export function PlanActions({ member: { userId: memberId } }: OfMember): ReactNo
         icon={ClipboardList}
         look="grey"
         small
-        grow
         onPress={() => navigator.navigate('PlanEditor', { memberId, kind })}
       />
       <Button
         text="Write review"
         icon={NotebookPen}
-        look="grey"
         small
-        grow
         onPress={() => navigator.navigate('ReviewEditor', { memberId })}
       />
     </>
