@@ -7,6 +7,7 @@ const clinic = await startClinic();
 const STATES = ['offered', 'requested', 'confirmed', 'done', 'cancelled'];
 const BODIES = {
   request: {},
+  withdraw: {},
   confirm: { link: A_LINK },
   changeLink: { link: `${A_LINK}2` },
   decline: { reason: 'Away.' },
@@ -23,6 +24,7 @@ const ALLOWED = {
     cancel: { requested: 'cancelled', confirmed: 'cancelled' },
   },
   doctor: {
+    withdraw: { offered: 'cancelled' },
     confirm: { requested: 'confirmed' },
     changeLink: { confirmed: 'confirmed' },
     decline: { requested: 'cancelled' },

@@ -31,6 +31,7 @@ export default {
     allow: ['doctor'],
     body: ({ clinic, owner }) => ({ slotStart: aFreeTime(clinic), userId: owner.id }),
   },
+  'POST /consultations/:id/withdraw': { allow: ['doctor'], params: ownersOnly('offered') },
   'POST /consultations/:id/request': { allow: ['owner'], params: ownersOnly('offered') },
   'POST /consultations/:id/confirm': {
     allow: ['doctor'],

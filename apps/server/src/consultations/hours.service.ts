@@ -79,6 +79,10 @@ export class HoursService {
     });
   }
 
+  withdraw(doctor: Actor, id: string): Promise<ConsultationDetail> {
+    return this.moves.make(doctor, id, 'withdraw', { cancelCause: 'by_doctor' });
+  }
+
   async doctorOf(memberId: string): Promise<Reply<typeof routes.doctor>> {
     const [doctor = null] = await this.db.sql<DoctorIntroduction>`
       select users.id, display_name, qualifications, introduction

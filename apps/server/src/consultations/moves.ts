@@ -36,7 +36,7 @@ export class Moves {
     id: string,
     action: VisitAction & keyof typeof routes,
     fields: Fields,
-    then: (tx: Database, booking: Booking) => Promise<unknown>,
+    then?: (tx: Database, booking: Booking) => Promise<unknown>,
   ): Promise<ConsultationDetail> {
     const seen = await this.reader.open(actor, id, routes[action]);
     return this.db.transaction(async tx => {
@@ -52,7 +52,7 @@ export class Moves {
         actor.role,
         isOpen ? { ...fields, userId: null } : fields,
       );
-      if (!isOpen) await then(tx, before as Booking);
+      if (!isOpen) await then?.(tx, before as Booking);
       return this.reader.detail(tx, actor, id);
     });
   }

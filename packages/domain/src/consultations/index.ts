@@ -6,4 +6,6 @@ export * from './hours.ts';
 export * from './meetingLink.ts';
 export * from './moves.ts';
 export * from './routes.ts';
+export * from './sinceLastVisit.ts';
+export * from './weeks.ts';
 export * from './zones.ts';

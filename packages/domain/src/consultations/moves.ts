@@ -15,6 +15,7 @@ interface Move {
 
 const MOVES = {
   request: { from: { offered: ['member'] }, to: 'requested', when: 'before the start' },
+  withdraw: { from: { offered: ['doctor'] }, to: 'cancelled', when: 'before the start' },
   confirm: { from: { requested: ['doctor'] }, to: 'confirmed', when: 'before the start' },
   decline: { from: { requested: ['doctor'] }, to: 'cancelled', when: 'before the start' },
   expire: { from: { requested: ['clinic'] }, to: 'cancelled', when: 'from the start' },

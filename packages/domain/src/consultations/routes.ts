@@ -5,9 +5,9 @@ import { Instant } from '../time/index.ts';
 import {
   CancelReason,
   NewNoteAddition,
-  SignedVisitNote,
   SlotOffer,
   VisitDecline,
+  VisitNoteWithDefaults,
   VisitRequest,
 } from './bodies.ts';
 import { Consultation, ConsultationDetail, ConsultationStatus, VisitMode } from './consultation.ts';
@@ -69,6 +69,12 @@ export const consultationRoutes = {
     body: SlotOffer,
     reply: ConsultationDetail,
   },
+  withdraw: {
+    ...move,
+    path: '/consultations/:id/withdraw',
+    summary: 'Take a slot off offer, unless someone has requested it meanwhile',
+    body: z.object({}),
+  },
   request: {
     ...move,
     path: '/consultations/:id/request',
@@ -96,14 +102,14 @@ export const consultationRoutes = {
   cancel: {
     ...move,
     path: '/consultations/:id/cancel',
-    summary: 'Cancel a booking, or withdraw a slot, before it starts',
+    summary: 'Cancel a consultation before it starts',
     body: z.object({ reason: optional(CancelReason) }),
   },
   sign: {
     ...move,
     path: '/consultations/:id/done',
     summary: 'Sign the note, and mark the visit as attended or not',
-    body: SignedVisitNote,
+    body: VisitNoteWithDefaults,
   },
   addToNote: {
     ...move,

@@ -1,0 +1,67 @@
+import { nextVisit } from '@stepwell/domain';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import type { ReactNode } from 'react';
+import {
+  Card,
+  LinkButton,
+  Loaded,
+  Row,
+  Section,
+  Text,
+  Touchable,
+} from '../../../components/index.ts';
+import { useMoment } from '../../../hooks/index.ts';
+import { useNavigator } from '../../../navigation/index.ts';
+import { useOwnConsultations } from '../hooks/useConsultations.ts';
+import { BookingButton, JoinButton } from './VisitButtons.tsx';
+import { VisitHeading } from './VisitHeading.tsx';
+
+export function CareConsultation(): ReactNode {
+  const navigator = useNavigator();
+  const { now } = useMoment();
+  const book = (): void => navigator.navigate('BookConsultation');
+  return (
+    <Section
+      title="Upcoming consultation"
+      action={
+        <LinkButton
+          text="See all"
+          label="See all consultations"
+          onPress={() => navigator.navigate('Consultations')}
+        />
+      }
+    >
+      <Loaded query={useOwnConsultations()} skeleton={[148]}>
+        {({ items }) => {
+          const visit = nextVisit(items, now);
+          if (!visit) {
+            return (
+              <Card>
+                <Text color="muted">
+                  {items.some(({ status }) => status === 'offered')
+                    ? 'Your doctor has offered you a time.'
+                    : 'Nothing is booked. Meet your doctor by video or phone.'}
+                </Text>
+                <BookingButton text="Book a consultation" icon={CalendarPlus} small onPress={book} />
+              </Card>
+            );
+          }
+          return (
+            <Card>
+              <Touchable
+                namedByContent
+                onPress={() => navigator.navigate('Consultation', { id: visit.id })}
+              >
+                <VisitHeading visit={visit} />
+              </Touchable>
+              <Row wrap>
+                {!!visit.link && <JoinButton link={visit.link} small grow />}
+                <BookingButton text="Book another" look="grey" small grow onPress={book} />
+              </Row>
+            </Card>
+          );
+        }}
+      </Loaded>
+    </Section>
+  );
+}

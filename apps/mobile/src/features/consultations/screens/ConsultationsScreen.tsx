@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { Screen } from '../../../components/index.ts';
+import { useSession } from '../../../hooks/index.ts';
+import { useNavigator } from '../../../navigation/index.ts';
+import { BookingButton } from '../components/VisitButtons.tsx';
+import { VisitLists } from '../components/VisitLists.tsx';
+
+export function ConsultationsScreen(): ReactNode {
+  const navigator = useNavigator();
+  return (
+    <Screen
+      title="Consultations"
+      footer={
+        <BookingButton
+          text="Book a consultation"
+          onPress={() => navigator.navigate('BookConsultation')}
+        />
+      }
+    >
+      <VisitLists
+        memberId={useSession().account.userId}
+        invitation="Book a time to meet your doctor by video or phone."
+        onPressOffer={({ id }) => navigator.navigate('BookConsultation', { slotId: id })}
+      />
+    </Screen>
+  );
+}
