@@ -1,7 +1,16 @@
 import { z } from 'zod';
 import { Id, type Route } from '../api/index.ts';
+import { NewStaff, StaffAccount } from './staff.ts';
 
 export const adminRoutes = {
+  createStaff: {
+    method: 'POST',
+    path: '/admin/staff',
+    summary: 'Create a staff account',
+    topic: 'admin',
+    body: NewStaff,
+    reply: StaffAccount,
+  },
   reassign: {
     method: 'POST',
     path: '/admin/reassign',
