@@ -16,6 +16,7 @@ export class CallBackEntity {
   @Column('uuid', { nullable: true }) agentId!: string | null;
   @InstantColumn({ nullable: true }) heldUntil!: Instant | null;
   @Column('int', { default: 0 }) attempts!: number;
+  @InstantColumn({ nullable: true }) lastCalledAt!: Instant | null;
   @InstantColumn() createdAt!: Instant;
 
   @ManyToOne(() => UserEntity) @JoinColumn({ name: 'member_id' }) member!: UserEntity;

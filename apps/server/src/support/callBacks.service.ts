@@ -22,6 +22,7 @@ import { Database } from '../platform/database/database.ts';
 import { Clock } from '../platform/ports.ts';
 import { Changes } from '../platform/realtime/changes.ts';
 import { CallBackEntity } from './callBack.entity.ts';
+import { CallBackMail } from './callBackMail.ts';
 
 const STILL_OPEN = { status: In<CallBack['status']>(['requested', 'claimed']) };
 
@@ -33,6 +34,7 @@ export class CallBacksService {
     private readonly clinic: ClinicService,
     private readonly threads: ThreadAccess,
     private readonly messages: MessagesService,
+    private readonly mail: CallBackMail,
     private readonly changes: Changes,
   ) {}
 
@@ -62,6 +64,7 @@ export class CallBacksService {
         ...request,
         ...{ memberId, windowEnd: window.to, createdAt },
       });
+      await this.mail.schedule(tx, id, window.from);
       return this.announce(tx, id);
     });
   }
@@ -78,7 +81,9 @@ export class CallBacksService {
 
   logOutcome(agent: Actor, id: string, outcome: CallOutcome): Promise<CallBack> {
     return this.db.transaction(async tx => {
-      const after = await this.change(tx, agent, id, state => afterCall(state, agent.id, outcome));
+      const after = await this.change(tx, agent, id, state =>
+        afterCall(state, agent.id, outcome, this.clock.now()),
+      );
       await this.messages.post(
         tx,
         agent,

@@ -23,6 +23,10 @@ import { SupportNoteEntity } from './supportNote.entity.ts';
 
 const OPEN = `kind = 'support' and in_queue`;
 
+function requireInQueue({ inQueue }: ThreadEntity): void {
+  if (!inQueue) throw Problem.conflict('resolved', 'This chat has been resolved.');
+}
+
 @Injectable()
 export class QueueService {
   constructor(
@@ -77,17 +81,18 @@ export class QueueService {
   }
 
   claim(agent: Actor, threadId: string): Promise<void> {
-    return this.change(agent, threadId, async (tx, { agentId }) => {
-      const holder = (await this.access.agents(tx)).find(({ id }) => id === agentId);
+    return this.change(agent, threadId, async (tx, thread) => {
+      requireInQueue(thread);
+      const holder = (await this.access.agents(tx)).find(({ id }) => id === thread.agentId);
       if (holder && holder.id !== agent.id)
         throw Problem.conflict('already_claimed', `${holder.displayName} has claimed this chat.`);
-      await tx.manager.update(ThreadEntity, threadId, { agentId: agent.id, inQueue: true });
+      await tx.manager.update(ThreadEntity, threadId, { agentId: agent.id });
     });
   }
 
   transfer(agent: Actor, threadId: string, agentId: string | null): Promise<void> {
-    return this.change(agent, threadId, async (tx, { inQueue }) => {
-      if (!inQueue) throw Problem.conflict('resolved', 'This chat has been resolved.');
+    return this.change(agent, threadId, async (tx, thread) => {
+      requireInQueue(thread);
       if (agentId && !(await this.access.agents(tx)).some(({ id }) => id === agentId))
         throw Problem.invalid({ agentId: 'Choose a support agent.' });
       await tx.manager.update(ThreadEntity, threadId, { agentId });
@@ -114,9 +119,11 @@ export class QueueService {
       await this.assessments.request(tx, memberId);
       await this.messages.post(tx, agent, thread, {
         kind: 'event',
-        text: `${agent.displayName} passed this question to ${doctorName}.`,
+        text: `${agent.displayName} passed this question to ${doctorName}, who will answer in the doctor’s chat.`,
       });
-      await tx.manager.update(ThreadEntity, threadId, { waitingSince: null });
+      // Like a reply, it ends the wait and claims a chat that nobody holds.
+      const agentId = thread.inQueue ? (thread.agentId ?? agent.id) : null;
+      await tx.manager.update(ThreadEntity, threadId, { waitingSince: null, agentId });
     });
   }
 

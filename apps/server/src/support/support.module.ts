@@ -4,6 +4,7 @@ import { ChatModule } from '../chat/chat.module.ts';
 import { ClinicModule } from '../clinic/clinic.module.ts';
 import { ProfileModule } from '../profile/profile.module.ts';
 import { CallBackEntity } from './callBack.entity.ts';
+import { CallBackMail } from './callBackMail.ts';
 import { CallBacksController } from './callBacks.controller.ts';
 import { CallBacksService } from './callBacks.service.ts';
 import { QueueController } from './queue.controller.ts';
@@ -18,6 +19,6 @@ import { SupportNoteEntity } from './supportNote.entity.ts';
     ProfileModule,
   ],
   controllers: [CallBacksController, QueueController],
-  providers: [CallBacksService, QueueService],
+  providers: [CallBackMail, CallBacksService, QueueService],
 })
 export class SupportModule {}

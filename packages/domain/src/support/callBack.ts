@@ -5,6 +5,7 @@ import { HOUR_MS, Instant, MINUTE_MS, plusMs } from '../time/index.ts';
 
 const WINDOW_MS = 2 * HOUR_MS;
 const LEAST_NOTICE_MS = 15 * MINUTE_MS;
+const HOLD_MS = HOUR_MS;
 const DAYS_OFFERED = 3;
 export const MOST_CALL_ATTEMPTS = 3;
 
@@ -40,6 +41,7 @@ export const CallBack = z.object({
   heldUntil: Instant.nullable(),
   /** Calls that went unanswered. */
   attempts: z.int(),
+  lastCalledAt: Instant.nullable(),
   createdAt: Instant,
 });
 export type CallBack = z.infer<typeof CallBack>;
@@ -49,7 +51,7 @@ export type CallOutcome = z.infer<typeof CallOutcome>;
 
 export type CallBackState = Pick<
   CallBack,
-  'status' | 'agentId' | 'heldUntil' | 'attempts' | 'windowEnd'
+  'status' | 'agentId' | 'heldUntil' | 'attempts' | 'lastCalledAt' | 'windowStart'
 >;
 
 /** Two-hour windows on the next three days that the clinic is open. */
@@ -88,8 +90,8 @@ export function claimCallBack(
   requireOpen(callBack);
   if (callBack.agentId !== agentId && !canClaimCallBack(callBack, now))
     throw Problem.conflict('already_claimed', 'A colleague has already claimed this call back.');
-  const inAnHour = plusMs(now, HOUR_MS);
-  const heldUntil = callBack.windowEnd > inAnHour ? callBack.windowEnd : inAnHour;
+  // Shorter than a window, so that a colleague can still call at the time the member chose.
+  const heldUntil = plusMs(callBack.windowStart > now ? callBack.windowStart : now, HOLD_MS);
   return { status: 'claimed', agentId, heldUntil };
 }
 
@@ -103,15 +105,16 @@ export function afterCall(
   callBack: CallBackState,
   agentId: string,
   outcome: CallOutcome,
+  lastCalledAt: Instant,
 ): Partial<CallBackState> {
   requireOpen(callBack);
   if (callBack.agentId !== agentId)
     throw Problem.conflict('not_claimed', 'Claim this call back before you log its outcome.');
-  if (outcome === 'reached') return { status: 'reached' };
+  if (outcome === 'reached') return { lastCalledAt, status: 'reached' };
   const attempts = callBack.attempts + 1;
   return attempts < MOST_CALL_ATTEMPTS
-    ? { attempts, status: 'requested', agentId: null, heldUntil: null }
-    : { attempts, status: 'unreached' };
+    ? { lastCalledAt, attempts, status: 'requested', agentId: null, heldUntil: null }
+    : { lastCalledAt, attempts, status: 'unreached' };
 }
 
 /** What the support thread says after a call. */

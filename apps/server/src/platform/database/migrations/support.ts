@@ -26,6 +26,7 @@ export const support = migration(
     agent_id uuid references users,
     held_until timestamptz,
     attempts int not null default 0,
+    last_called_at timestamptz,
     created_at timestamptz not null
   );
   create index on call_backs (member_id, created_at);
