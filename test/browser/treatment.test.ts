@@ -126,9 +126,11 @@ it('shows each change on Today at once, until it is acknowledged', async () => {
 
 it('gives the numbers offline, and tells not sent, sent and seen by the doctor apart', async () => {
   const member = await aMemberOn({}, { displayName: 'Una Well' });
-  const app = await clinic.open(member);
+  const app = await clinic.open();
+  const numbers = app.page.waitForEvent('requestfinished', request => request.url().endsWith('/clinic'));
+  await app.signIn(member.email);
   await app.button('Log dose').waitFor();
-  await app.page.waitForFunction(() => Object.keys(sessionStorage).some(key => key.endsWith('/clinic')));
+  await numbers;
   await app.setOffline(true);
   await checkIn(app, 'Vomiting', 'Severe');
   await expect(app.row('Call emergency services', '+44 20 7946 0999')).toBeVisible();
