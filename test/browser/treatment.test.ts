@@ -5,7 +5,10 @@ import { expect, startBrowserClinic } from '../support/browser.ts';
 import { openRecord, openRecordTab } from './steps/caseload.ts';
 import { acknowledgePrescription, checkIn, logDose } from './steps/treatment.ts';
 
-const clinic = await startBrowserClinic({ CLINIC_PHONE: '+44 20 7946 0100', EMERGENCY_PHONE: '+44 20 7946 0999' });
+const clinic = await startBrowserClinic({
+  CLINIC_PHONE: '+44 20 7946 0100',
+  EMERGENCY_PHONE: '+44 20 7946 0999',
+});
 beforeEach(() => clinic.travelTo('2027-01-07T08:00:00Z'));
 
 async function aMemberOn(order, profile) {
@@ -65,7 +68,8 @@ it('logs a dose offline in two taps, warns before a second, and skips only with 
   await expect(app.text('Two doses within 48 hours')).toBeVisible();
   await app.tap('Log it anyway');
   await expect(app.row('Check in', 'Today: Mild nausea')).toBeVisible();
-  const statuses = async () => (await dosesOf(member)).map(({ dueDate, status }) => `${dueDate.slice(8)} ${status}`);
+  const statuses = async () =>
+    (await dosesOf(member)).map(({ dueDate, status }) => `${dueDate.slice(8)} ${status}`);
   await expect.poll(statuses).toEqual(['07 taken', '14 taken', '14 taken', '21 due']);
 
   await app.tap('Skip');
@@ -127,7 +131,9 @@ it('shows each change on Today at once, until it is acknowledged', async () => {
 it('gives the numbers offline, and tells not sent, sent and seen by the doctor apart', async () => {
   const member = await aMemberOn({}, { displayName: 'Una Well' });
   const app = await clinic.open();
-  const numbers = app.page.waitForEvent('requestfinished', request => request.url().endsWith('/clinic'));
+  const numbers = app.page.waitForEvent('requestfinished', request =>
+    request.url().endsWith('/clinic'),
+  );
   await app.signIn(member.email);
   await app.button('Log dose').waitFor();
   await numbers;

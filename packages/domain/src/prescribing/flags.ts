@@ -11,6 +11,7 @@ import {
   plusMs,
 } from '../time/index.ts';
 import type { WeighIn } from '../weight/logs.ts';
+import { hasLost } from '../weight/milestones.ts';
 import { reducesTreatment } from './changes.ts';
 import type { MedicalHistory } from './history.ts';
 import { historyFindings } from './historyFlags.ts';
@@ -96,10 +97,8 @@ const lowResponse: Rule = ({ profile, versions, latestWeight }, moment) => {
   const judgedOn = plusDays(first.firstDoseOn, MAINTENANCE_REVIEW_DAYS);
   if (latestWeight.date < plusDays(judgedOn, -RECENT_WEIGHT_DAYS)) return undefined;
 
-  // Whole grams, or exactly 5 % can fall just short.
-  const startGrams = Math.round(profile.startWeightKg * 1000);
-  const lostGrams = startGrams - Math.round(latestWeight.weightKg * 1000);
-  if (lostGrams * 100 >= startGrams * EXPECTED_LOSS_PERCENT) return undefined;
+  if (hasLost(EXPECTED_LOSS_PERCENT, profile.startWeightKg, latestWeight.weightKg))
+    return undefined;
   return {
     kind: 'low_response',
     evidence: judgedOn,

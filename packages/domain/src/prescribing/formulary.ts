@@ -106,6 +106,11 @@ export function isSameProduct(one: NamedMedicine, other: NamedMedicine): boolean
   return nameOf(one) === nameOf(other);
 }
 
+/** How many doses not taken in a row make a break, after which some labels restart lower. */
+export function dosesInABreak({ frequencyDays }: NamedMedicine): number {
+  return frequencyDays === 1 ? 3 : 2;
+}
+
 /** The fewest hours between two doses, also for a medicine outside the formulary. */
 export function leastGapHours(named: NamedMedicine): number {
   return (

@@ -1,7 +1,7 @@
 import { max } from 'd3-array';
 import { countOf } from '../numbers/index.ts';
 import { DAY_MS, msBetween } from '../time/index.ts';
-import { isSameProduct, type Product } from './formulary.ts';
+import { dosesInABreak, isSameProduct, type Product } from './formulary.ts';
 import { historyPartText } from './history.ts';
 import { intervalText, type OrderWarning, type PrescriberNotes } from './prescription.ts';
 import type { ProposedOrder } from './proposal.ts';
@@ -58,7 +58,7 @@ const LABEL_RULES: Record<string, LabelRule> = {
     const days = Math.round(msBetween(lastTakenAt, firstDose.dueAt) / DAY_MS);
     const dosesLeftOut = Math.round(days / after.frequencyDays) - 1;
     return (
-      dosesLeftOut >= (after.frequencyDays === 1 ? 3 : 2) &&
+      dosesLeftOut >= dosesInABreak(after) &&
       `The first dose comes ${days} days after the last one taken. After such a break, some labels restart lower.`
     );
   },

@@ -1,6 +1,6 @@
 import { min, pairs } from 'd3-array';
 import type { Assessment, Finding } from '../caseload/finding.ts';
-import { isSameProduct } from '../prescribing/formulary.ts';
+import { dosesInABreak, isSameProduct } from '../prescribing/formulary.ts';
 import type { Prescription } from '../prescribing/prescription.ts';
 import { prescriptionAt } from '../prescribing/versions.ts';
 import { dateIn, formatDate, HOUR_MS, type Moment, msBetween } from '../time/index.ts';
@@ -23,7 +23,6 @@ interface Course {
 
 type Rule = (course: Course) => Finding | undefined;
 
-const IN_A_ROW = { daily: 3, otherwise: 2 };
 const FOR_DOCTOR = { urgency: 'today', audience: ['doctor'] } satisfies Partial<Finding>;
 const FOR_TEAM = { urgency: 'today', audience: ['doctor', 'coach'] } satisfies Partial<Finding>;
 
@@ -95,7 +94,7 @@ const missedInARow: Rule = ({ doses, moment }) => {
   for (const dose of doses.filter(({ status, dueAt }) => status !== 'due' && dueAt <= moment.now)) {
     if (dose.status === 'taken') run = [];
     else run.push(dose);
-    if (run.length >= IN_A_ROW[dose.frequencyDays === 1 ? 'daily' : 'otherwise']) latest = run;
+    if (run.length >= dosesInABreak(dose)) latest = run;
   }
   const evidence = latest.at(-1)?.dueDate;
   if (!evidence) return undefined;

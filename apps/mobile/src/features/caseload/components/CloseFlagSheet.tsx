@@ -1,17 +1,9 @@
 import { firstName, type Flag, FlagResolution } from '@stepwell/domain';
 import { type ReactNode, useState } from 'react';
-import {
-  Button,
-  Chip,
-  ChoiceField,
-  FailureBanner,
-  Row,
-  Sheet,
-  TextField,
-  toast,
-} from '../../../components/index.ts';
+import { Button, ChoiceField, FailureBanner, Sheet, toast } from '../../../components/index.ts';
 import { useSchemaForm } from '../../../hooks/index.ts';
 import type { OfMember } from '../../../navigation/index.ts';
+import { ReasonField } from '../../treatment/components/ReasonField.tsx';
 import { useCloseFlag } from '../hooks/useFlags.ts';
 
 const WAITS = { '1': '1 day', '3': '3 days', '7': '1 week', '14': '2 weeks' };
@@ -46,7 +38,6 @@ export function CloseFlagSheet({
     onClose();
     toast(isSnooze ? `Snoozed for ${WAITS[days]}` : 'Flag resolved');
   });
-  const note = form.field('note');
 
   return (
     <Sheet
@@ -64,22 +55,13 @@ export function CloseFlagSheet({
       {isSnooze && (
         <ChoiceField label="Snooze for" options={WAITS} value={days} onChange={setDays} />
       )}
-      <TextField
+      <ReasonField
         label="Note"
         multiline
         hint={`${firstName(member.displayName)} does not see this note. ${WORDS[verb].outcome}`}
-        {...note}
+        suggestions={WORDS[verb].usualNotes}
+        {...form.field('note')}
       />
-      <Row wrap style={{ rowGap: 0 }}>
-        {WORDS[verb].usualNotes.map(words => (
-          <Chip
-            key={words}
-            role="button"
-            text={words}
-            onPress={() => note.onChange(`${note.value.trim()} ${words}.`.trim())}
-          />
-        ))}
-      </Row>
     </Sheet>
   );
 }

@@ -1,6 +1,7 @@
-import { caseloadRoutes as routes, prescribingRoutes } from '@stepwell/domain';
+import { caseloadRoutes as routes } from '@stepwell/domain';
 import { useEffect, useRef } from 'react';
 import { type Read, useRead, useSession, useWrite } from '../../../hooks/index.ts';
+import { useHistoryVersions } from '../../prescribing/hooks/useHistory.ts';
 
 export function useFlagNotes(id: string): Read<typeof routes.notes> {
   return useRead(routes.notes, { params: { id } });
@@ -8,7 +9,7 @@ export function useFlagNotes(id: string): Read<typeof routes.notes> {
 
 /** From the medical history, so for doctors only. Null while that is unanswered. */
 export function useMemberPhone(id: string): string | null | undefined {
-  const versions = useRead(prescribingRoutes.history, { params: { id } }).data?.items;
+  const versions = useHistoryVersions(id).data?.items;
   return versions && (versions.at(-1)?.phone ?? null);
 }
 

@@ -1,25 +1,14 @@
-import {
-  dateIn,
-  doseText,
-  firstName,
-  formatDate,
-  intervalText,
-  MEDICINE_ROUTE_NAMES,
-  type Prescription,
-  PRESCRIPTION_STATUS_NAMES,
-  productFor,
-  regimenText,
-  shortDate,
-} from '@stepwell/domain';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import { dateIn, doseText, firstName, type Prescription, shortDate } from '@stepwell/domain';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactNode } from 'react';
-import { Banner, Card, Column, Row, Tag, Text } from '../../../components/index.ts';
+import { Card, Column, Row, Tag, Text } from '../../../components/index.ts';
 import type { OfMember } from '../../../navigation/index.ts';
-import { useAcknowledgedAt, useMembersMoment } from '../hooks/usePrescribing.ts';
+import { directionsOf } from '../../treatment/components/doseWords.ts';
+import { ComingChange, StatusTag } from '../../treatment/components/PrescriptionStatus.tsx';
+import { useMembersMoment } from '../../treatment/hooks/useMembersMoment.ts';
+import { useAcknowledgedAt } from '../hooks/usePrescribing.ts';
 import { PrescribeButton } from './PrescribeButton.tsx';
-import { StatusTag } from './PrescriptionRow.tsx';
 
 interface Props extends OfMember {
   current: Prescription;
@@ -30,11 +19,6 @@ interface Props extends OfMember {
 export function CurrentPrescription({ member, current, latest }: Props): ReactNode {
   const { today, timeZone } = useMembersMoment(member);
   const acknowledgedAt = useAcknowledgedAt(latest);
-  const product = productFor(current);
-  const doseDay =
-    current.status === 'active' && current.frequencyDays % 7 === 0
-      ? `, on ${formatDate(current.firstDoseOn, 'EEEE')}s`
-      : '';
   const name = firstName(member.displayName);
   return (
     <Card>
@@ -43,22 +27,11 @@ export function CurrentPrescription({ member, current, latest }: Props): ReactNo
           <Text variant="subtitle" role="heading" aria-level={2} grow>
             {doseText(current)}
           </Text>
-          <StatusTag member={member} version={current} />
+          <StatusTag version={current} today={today} />
         </Row>
-        <Text color="muted">{`${product ? MEDICINE_ROUTE_NAMES[product.route] : 'One dose'} ${intervalText(current.frequencyDays)}${doseDay}`}</Text>
+        <Text color="muted">{directionsOf(current).join(' · ')}</Text>
       </Column>
-      {latest !== current && (
-        <Banner
-          tone="accent"
-          icon={CalendarClock}
-          title={`From ${shortDate(latest.effectiveOn, today)}:`}
-          text={
-            latest.status === 'active'
-              ? regimenText(latest)
-              : PRESCRIPTION_STATUS_NAMES[latest.status]
-          }
-        />
-      )}
+      {latest !== current && <ComingChange version={latest} today={today} />}
       <Row>
         {acknowledgedAt === null && (
           <Tag

@@ -1,15 +1,13 @@
 import { isUrgentInHistory, type MedicalHistory, SCREENING_GROUPS } from '@stepwell/domain';
 import Lock from 'lucide-react-native/icons/lock';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import {
   Banner,
   Button,
   Column,
   DateField,
-  dial,
   entriesOf,
   FailureBanner,
-  LinkButton,
   NumberField,
   Screen,
   Section,
@@ -19,29 +17,16 @@ import {
   YesNoField,
 } from '../../../components/index.ts';
 import { useClinic, useProfile, useSchemaForm, useToday } from '../../../hooks/index.ts';
+import { CallLink } from '../../treatment/components/CallLink.tsx';
 import { useAnswerHistory } from '../hooks/useHistory.ts';
 import { HistoryFields, typedHistory } from '../service/historyFields.ts';
 import { ScreeningField } from './ScreeningField.tsx';
-
-function CallBanner({ text, phone }: { text: string; phone?: string | null }): ReactNode {
-  return (
-    <Banner
-      text={text}
-      action={
-        !!phone && (
-          <LinkButton text="Call" label={`Call ${phone}`} onPress={() => void dial(phone)} />
-        )
-      }
-    />
-  );
-}
 
 export function HistoryForm({ history }: { history?: MedicalHistory }): ReactNode {
   const { userId, onGlp1 } = useProfile();
   const today = useToday();
   const clinic = useClinic();
   const answer = useAnswerHistory();
-  const [hasTried, setHasTried] = useState(false);
   const form = useSchemaForm(HistoryFields, typedHistory(history, onGlp1), async body => {
     await answer.mutateAsync({ params: { id: userId }, body });
     toast('Your history has gone to your doctor.');
@@ -51,11 +36,6 @@ export function HistoryForm({ history }: { history?: MedicalHistory }): ReactNod
   const newlyTicked = Object.values(form.values.groups)
     .flatMap(keys => keys ?? [])
     .filter(key => !history?.applies.includes(key));
-  const isIncomplete = hasTried && !HistoryFields.safeParse(form.values).success;
-  const send = (): void => {
-    setHasTried(true);
-    form.submit();
-  };
 
   return (
     <Screen
@@ -63,15 +43,15 @@ export function HistoryForm({ history }: { history?: MedicalHistory }): ReactNod
       footer={
         <>
           {newlyTicked.some(isUrgentInHistory) && (
-            <CallBanner
+            <Banner
               text="If you take a GLP-1 medicine, call your doctor before your next dose."
-              phone={clinic?.phone}
+              action={<CallLink phone={clinic?.phone} />}
             />
           )}
           <FailureBanner
-            message={isIncomplete ? 'Check the answers that are marked.' : form.error}
+            message={form.hasFieldErrors ? 'Check the answers that are marked.' : form.error}
           />
-          <Button text="Send to my doctor" busy={form.isSubmitting} onPress={send} />
+          <Button text="Send to my doctor" busy={form.isSubmitting} onPress={form.submit} />
         </>
       }
     >
@@ -85,9 +65,9 @@ export function HistoryForm({ history }: { history?: MedicalHistory }): ReactNod
         <ScreeningField key={group} group={group} {...form.field(`groups.${group}`)} />
       ))}
       {newlyTicked.includes('low_mood') && (
-        <CallBanner
+        <Banner
           text="If you might harm yourself, call the emergency number now. Do not wait for a reply."
-          phone={clinic?.emergencyPhone}
+          action={<CallLink phone={clinic?.emergencyPhone} />}
         />
       )}
       <Section title="Conditions and medicines">

@@ -21,8 +21,8 @@ import {
 } from '../../../components/index.ts';
 import type { OfMember } from '../../../navigation/index.ts';
 import { useIsWide } from '../../../theme/index.ts';
+import { useMembersMoment } from '../../treatment/hooks/useMembersMoment.ts';
 import { useOrderForm } from '../hooks/useOrderForm.ts';
-import { useMembersMoment } from '../hooks/usePrescribing.ts';
 import { typedRegimen } from '../service/orderFields.ts';
 import { HistoryCard } from './HistoryCard.tsx';
 import { OrderWarnings, ReadBackCard } from './OrderChecks.tsx';

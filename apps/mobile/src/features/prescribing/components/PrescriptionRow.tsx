@@ -1,40 +1,34 @@
-import {
-  doseText,
-  intervalText,
-  leadingVersion,
-  type Prescription,
-  PRESCRIPTION_STATUS_NAMES,
-  productFor,
-} from '@stepwell/domain';
-import Pill from 'lucide-react-native/icons/pill';
+import { doseText, leadingVersion, nextDose } from '@stepwell/domain';
 import Syringe from 'lucide-react-native/icons/syringe';
 import type { ReactNode } from 'react';
-import { IconDisc, ListRow, Tag } from '../../../components/index.ts';
-import type { OfMember } from '../../../navigation/index.ts';
-import { useMembersMoment, usePrescriptionVersions } from '../hooks/usePrescribing.ts';
-
-const STATUS_TONES = { active: 'success', paused: 'warning', ended: 'muted' } as const;
-
-export function StatusTag({
-  member,
-  version: { status, effectiveOn },
-}: OfMember & { version: Prescription }): ReactNode {
-  if (effectiveOn > useMembersMoment(member).today) return <Tag text="Not started" tone="accent" />;
-  return <Tag text={PRESCRIPTION_STATUS_NAMES[status]} tone={STATUS_TONES[status]} />;
-}
+import { IconDisc, ListRow, Row } from '../../../components/index.ts';
+import { type OfMember, useNavigator } from '../../../navigation/index.ts';
+import { medicineIcon, whenText } from '../../treatment/components/doseWords.ts';
+import { StatusTag } from '../../treatment/components/PrescriptionStatus.tsx';
+import { useDoses } from '../../treatment/hooks/useDoses.ts';
+import { useMembersMoment } from '../../treatment/hooks/useMembersMoment.ts';
+import { usePrescriptionVersions } from '../hooks/usePrescribing.ts';
 
 export function PrescriptionRow({ member }: OfMember): ReactNode {
-  const { now } = useMembersMoment(member);
+  const navigator = useNavigator();
+  const moment = useMembersMoment(member);
   const versions = usePrescriptionVersions(member.userId).data?.items;
+  const next = nextDose(useDoses(member.userId).data ?? [], moment);
   if (!versions) return null;
-  const current = leadingVersion(versions, now);
-  if (!current) return <ListRow title="No prescription yet" start={<IconDisc icon={Syringe} />} />;
+
+  const current = leadingVersion(versions, moment.now);
   return (
     <ListRow
-      title={doseText(current)}
-      detail={`Version ${current.version} · ${intervalText(current.frequencyDays)}`}
-      start={<IconDisc icon={productFor(current)?.route === 'tablet' ? Pill : Syringe} />}
-      end={<StatusTag member={member} version={current} />}
-    />
+      title={current ? doseText(current) : 'No prescription yet'}
+      detail={next && `Next dose ${whenText(next.dueAt, moment)}`}
+      start={<IconDisc icon={current ? medicineIcon(current) : Syringe} />}
+      onPress={() => navigator.setParams({ tab: 'prescription' })}
+    >
+      {current && current.status !== 'active' && (
+        <Row>
+          <StatusTag version={current} today={moment.today} />
+        </Row>
+      )}
+    </ListRow>
   );
 }

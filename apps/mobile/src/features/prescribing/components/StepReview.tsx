@@ -12,7 +12,8 @@ import {
 import { type ReactNode, useState } from 'react';
 import { Button, Card, Column, Divider, Row, Tag, Text } from '../../../components/index.ts';
 import { type OfMember, useNavigator } from '../../../navigation/index.ts';
-import { useMayPrescribe, useMembersMoment, usePrescribingFacts } from '../hooks/usePrescribing.ts';
+import { useMembersMoment } from '../../treatment/hooks/useMembersMoment.ts';
+import { useMayPrescribe, usePrescribingFacts } from '../hooks/usePrescribing.ts';
 import { StepFactsView } from './StepFactsView.tsx';
 import { StepSheet } from './StepSheet.tsx';
 

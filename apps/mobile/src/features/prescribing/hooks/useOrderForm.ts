@@ -20,8 +20,8 @@ import { useState } from 'react';
 import { z } from 'zod';
 import { toast } from '../../../components/index.ts';
 import { type Bound, type SchemaForm, useSchemaForm, useWrite } from '../../../hooks/index.ts';
+import { useMembersMoment } from '../../treatment/hooks/useMembersMoment.ts';
 import { OrderFields, type TypedOrder, typedRegimen } from '../service/orderFields.ts';
-import { useMembersMoment } from './usePrescribing.ts';
 
 interface OrderSetting {
   member: Profile;

@@ -1,25 +1,23 @@
 import {
   acknowledgementId,
   type Instant,
-  type Moment,
-  momentIn,
   type PrescribingFacts,
   prescribingRoutes as routes,
   type Prescription,
   type Profile,
-  profileRoutes,
 } from '@stepwell/domain';
-import { type Read, useMemberLogs, useMoment, useRead, useSession } from '../../../hooks/index.ts';
-import { type JoinedReads, joinReads } from './joinReads.ts';
+import {
+  type JoinedReads,
+  joinReads,
+  type Read,
+  useMemberLogs,
+  useRead,
+  useSession,
+} from '../../../hooks/index.ts';
 import { useHistoryVersions } from './useHistory.ts';
 
 export function useMayPrescribe(): boolean {
   return useSession().account.role === 'doctor';
-}
-
-/** A prescription's days are the member's, wherever the doctor is. */
-export function useMembersMoment({ timeZone }: Profile): Moment {
-  return momentIn(useMoment().now, timeZone);
 }
 
 export function usePrescriptionVersions(memberId: string): Read<typeof routes.list> {
@@ -53,8 +51,4 @@ export function usePrescribingFacts({ userId, zones }: Profile): JoinedReads<Pre
       zones,
     }),
   );
-}
-
-export function useMemberProfile(id: string): Read<typeof profileRoutes.ofMember> {
-  return useRead(profileRoutes.ofMember, { params: { id } });
 }

@@ -1,12 +1,6 @@
-import {
-  type DoseStep,
-  type PlainDate,
-  type StepFacts,
-  stepFacts,
-  treatmentRoutes,
-} from '@stepwell/domain';
-import { useMemberLogs, useRead } from '../../../hooks/index.ts';
-import { type JoinedReads, joinReads } from './joinReads.ts';
+import { type DoseStep, type PlainDate, type StepFacts, stepFacts } from '@stepwell/domain';
+import { type JoinedReads, joinReads, useMemberLogs } from '../../../hooks/index.ts';
+import { useDoses } from '../../treatment/hooks/useDoses.ts';
 
 export function useStepFacts(
   memberId: string,
@@ -14,11 +8,7 @@ export function useStepFacts(
   today: PlainDate,
 ): JoinedReads<StepFacts> {
   return joinReads(
-    [
-      useRead(treatmentRoutes.doses, { params: { id: memberId } }),
-      useMemberLogs(memberId, 'symptom'),
-      useMemberLogs(memberId, 'weight'),
-    ],
-    (doses, checkIns, weights) => stepFacts(step, { doses: doses.items, checkIns, weights }, today),
+    [useDoses(memberId), useMemberLogs(memberId, 'symptom'), useMemberLogs(memberId, 'weight')],
+    (doses, checkIns, weights) => stepFacts(step, { doses, checkIns, weights }, today),
   );
 }

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { Loaded, Screen } from '../../../components/index.ts';
+import { useMemberProfile } from '../../../hooks/index.ts';
 import { type OfMember, useParams } from '../../../navigation/index.ts';
 import { PrescriptionEditor } from '../components/PrescriptionEditor.tsx';
-import { useMemberProfile, usePrescribingFacts } from '../hooks/usePrescribing.ts';
+import { usePrescribingFacts } from '../hooks/usePrescribing.ts';
 
 function WithFacts({ member }: OfMember): ReactNode {
   const { change } = useParams<'PrescriptionEditor'>();

@@ -18,7 +18,7 @@ import { Card, Figure, Row, Skeleton, Text } from '../../../components/index.ts'
 import { useToday } from '../../../hooks/index.ts';
 import type { OfMember } from '../../../navigation/index.ts';
 import { space, type Tone } from '../../../theme/index.ts';
-import { useRecordedDoses } from '../hooks/useRecord.ts';
+import { useDoses } from '../../treatment/hooks/useDoses.ts';
 
 interface KeyFigure {
   title: string;
@@ -75,7 +75,7 @@ interface RecordFiguresProps extends OfMember {
 
 export function RecordFigures({ member, weights, roomy }: RecordFiguresProps): ReactNode {
   const today = useToday();
-  const doses = useRecordedDoses(member.userId);
+  const doses = useDoses(member.userId).data;
   if (!weights) return <Skeleton heights={[88]} />;
   const progress = weightProgress(member, weights.at(-1)?.weightKg);
   const figures = [...bodyFigures(member, progress), doseFigure(doses, today)];

@@ -7,9 +7,10 @@ import {
   type TakenDose,
 } from '@stepwell/domain';
 import type { ReactNode } from 'react';
-import { Banner, dial, LinkButton } from '../../../components/index.ts';
+import { Banner } from '../../../components/index.ts';
 import { useClinic } from '../../../hooks/index.ts';
 import type { Treatment } from '../hooks/useTreatment.ts';
+import { CallLink } from './CallLink.tsx';
 import { whenText } from './doseWords.ts';
 
 export function GapWarning({ last, moment }: { last: TakenDose; moment: Moment }): ReactNode {
@@ -19,11 +20,7 @@ export function GapWarning({ last, moment }: { last: TakenDose; moment: Moment }
       tone="danger"
       title="Contact your doctor before you take this dose."
       text={`It falls within ${leastGapHours(last)} hours of the one you took ${whenText(last.takenAt, moment)}.`}
-      action={
-        !!phone && (
-          <LinkButton text="Call" label="Call the clinic" onPress={() => void dial(phone)} />
-        )
-      }
+      action={<CallLink phone={phone} />}
     />
   );
 }

@@ -1,34 +1,11 @@
-import {
-  dayAndTime,
-  doseText,
-  MEDICINE_ROUTE_NAMES,
-  type Prescription,
-  productFor,
-  shortDate,
-} from '@stepwell/domain';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import { dayAndTime, doseText, type Prescription } from '@stepwell/domain';
 import type { ReactNode } from 'react';
-import {
-  Banner,
-  Button,
-  Card,
-  Column,
-  Divider,
-  IconDisc,
-  Row,
-  Tag,
-  Text,
-} from '../../../components/index.ts';
+import { Button, Card, Column, Divider, IconDisc, Row, Text } from '../../../components/index.ts';
 import type { DoseRequest } from '../hooks/useDoseForm.ts';
 import type { Treatment } from '../hooks/useTreatment.ts';
 import { DoseWarnings } from './DoseWarnings.tsx';
-import { lastTakenText, medicineIcon, rhythmText, termsText } from './doseWords.ts';
-
-const STATUS_TAGS = {
-  active: { text: 'Active', tone: 'success' },
-  paused: { text: 'Paused', tone: 'warning' },
-  ended: { text: 'Ended', tone: 'muted' },
-} as const;
+import { directionsOf, lastTakenText, medicineIcon } from './doseWords.ts';
+import { ComingChange, StatusTag } from './PrescriptionStatus.tsx';
 
 interface PrescriptionCardProps {
   treatment: Treatment;
@@ -38,7 +15,6 @@ interface PrescriptionCardProps {
 
 export function PrescriptionCard({ treatment, current, onOpen }: PrescriptionCardProps): ReactNode {
   const { coming, doses, next, moment } = treatment;
-  const route = productFor(current)?.route;
   const log = (): void => onOpen({ status: 'taken' });
   return (
     <Card>
@@ -49,10 +25,10 @@ export function PrescriptionCard({ treatment, current, onOpen }: PrescriptionCar
             <Text variant="heading" grow>
               {doseText(current)}
             </Text>
-            <Tag {...STATUS_TAGS[current.status]} />
+            <StatusTag version={current} today={moment.today} />
           </Row>
           <Text variant="secondary" color="muted">
-            {[rhythmText(current), route && MEDICINE_ROUTE_NAMES[route]].filter(Boolean).join('\n')}
+            {directionsOf(current).join('\n')}
           </Text>
         </Column>
       </Row>
@@ -68,14 +44,7 @@ export function PrescriptionCard({ treatment, current, onOpen }: PrescriptionCar
           {lastTakenText(doses, moment)}
         </Text>
       </Column>
-      {coming && (
-        <Banner
-          tone="accent"
-          icon={CalendarClock}
-          title={`From ${shortDate(coming.effectiveOn, moment.today)}:`}
-          text={termsText(coming)}
-        />
-      )}
+      {coming && <ComingChange version={coming} today={moment.today} />}
       <DoseWarnings treatment={treatment} />
       {current.status === 'active' && next ? (
         <Row>

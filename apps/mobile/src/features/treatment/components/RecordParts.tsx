@@ -1,17 +1,19 @@
-import { momentIn, pastDoses } from '@stepwell/domain';
+import { pastDoses } from '@stepwell/domain';
 import type { ReactNode } from 'react';
 import { LatestRows, Loaded, Section } from '../../../components/index.ts';
 import { useMemberLogs, useMoment } from '../../../hooks/index.ts';
 import type { OfMember } from '../../../navigation/index.ts';
 import { useDoses } from '../hooks/useDoses.ts';
 import { useLatestReports } from '../hooks/useLatestReports.ts';
+import { useMembersMoment } from '../hooks/useMembersMoment.ts';
 import { useReceipts } from '../hooks/useReceipts.ts';
 import { DoseRow } from './DoseRow.tsx';
 import { StaffReportRow } from './ReportRow.tsx';
 
-export function RecordDoses({ member: { userId, timeZone } }: OfMember): ReactNode {
+export function RecordDoses({ member }: OfMember): ReactNode {
+  const { userId, timeZone } = member;
   const viewer = useMoment();
-  const moment = momentIn(viewer.now, timeZone);
+  const moment = useMembersMoment(member);
   return (
     <Section title={timeZone === viewer.timeZone ? 'Doses' : `Doses · times in ${timeZone}`}>
       <Loaded query={useDoses(userId)}>

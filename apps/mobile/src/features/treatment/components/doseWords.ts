@@ -5,8 +5,10 @@ import {
   formatDate,
   type Instant,
   intervalText,
+  MEDICINE_ROUTE_NAMES,
   type Moment,
   type Prescription,
+  PRESCRIPTION_STATUS_NAMES,
   productFor,
   takenDoses,
 } from '@stepwell/domain';
@@ -42,7 +44,20 @@ export function rhythmText({ frequencyDays, firstDoseOn }: Prescription): string
   return frequencyDays % 7 === 0 ? `${interval}, on ${formatDate(firstDoseOn, 'EEEE')}s` : interval;
 }
 
+/** When it is taken, unless it has been stopped, and how, where the formulary knows. */
+export function directionsOf(version: Prescription): string[] {
+  const route = productFor(version)?.route;
+  return [
+    version.status === 'active'
+      ? rhythmText(version)
+      : `No doses since ${formatDate(version.effectiveOn)}`,
+    ...(route ? [MEDICINE_ROUTE_NAMES[route]] : []),
+  ];
+}
+
 /** "Wegovy 0.5 mg", "Paused" or "Ended" */
 export function termsText(version: Prescription): string {
-  return { active: doseText(version), paused: 'Paused', ended: 'Ended' }[version.status];
+  return version.status === 'active'
+    ? doseText(version)
+    : PRESCRIPTION_STATUS_NAMES[version.status];
 }

@@ -1,18 +1,19 @@
 import { prescribingRoutes } from '@stepwell/domain';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
-import { useLogStore, useMoment, useProfile, useRead } from '../../../hooks/index.ts';
+import {
+  type JoinedReads,
+  useLogStore,
+  useMoment,
+  useProfile,
+  useRead,
+} from '../../../hooks/index.ts';
 import { type LocalRecord, momentOfRecord } from '../service/localDoses.ts';
 
-/** What `Loaded` takes. */
-export interface Derived<Data> {
-  data: Data | undefined;
-  error: unknown;
-  refetch: () => unknown;
-}
+export type Derived<Data> = JoinedReads<Data>;
 
 /** Derives from the member's own record, again when it changes and each minute. `derive` must be stable. */
-export function useLocalRecord<Data>(derive: (record: LocalRecord) => Data): Derived<Data> {
+export function useLocalRecord<Data>(derive: (record: LocalRecord) => Data): JoinedReads<Data> {
   const { userId, zones } = useProfile();
   const logs = useLogStore();
   const moment = useMoment();

@@ -1,14 +1,15 @@
 import {
   answeredDate,
   type Dose,
+  leadingVersion,
   nextDose,
   plusDays,
   type Prescription,
-  prescriptionAt,
 } from '@stepwell/domain';
 import { min } from 'd3-array';
+import type { JoinedReads } from '../../../hooks/index.ts';
 import { localDoses, type LocalRecord } from '../service/localDoses.ts';
-import { type Derived, useLocalRecord } from './useLocalRecord.ts';
+import { useLocalRecord } from './useLocalRecord.ts';
 
 export const RECENT_DAYS = 90;
 
@@ -29,12 +30,12 @@ function treatmentOf(record: LocalRecord): Treatment {
     .map(answer => answeredDate(answer, moment.timeZone));
   const doses = localDoses(record, min([plusDays(moment.today, -RECENT_DAYS), ...lastLogged]));
   const latest = versions.at(-1);
-  const current = prescriptionAt(versions, moment.now) ?? latest;
+  const current = leadingVersion(versions, moment.now);
   const coming = latest === current ? undefined : latest;
   return { ...record, current, coming, doses, next: nextDose(doses, moment) };
 }
 
 /** The member's treatment as it stands. Its cost does not grow with their history. */
-export function useTreatment(): Derived<Treatment> {
+export function useTreatment(): JoinedReads<Treatment> {
   return useLocalRecord(treatmentOf);
 }
