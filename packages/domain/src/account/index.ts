@@ -1,1 +1,2 @@
-export {};
+export * from './memberExport.ts';
+export * from './routes.ts';

@@ -23,6 +23,21 @@ function check(profile: ProfileFields, today: PlainDate): void {
   if (goalWeightKg) throw Problem.invalid({ goalWeightKg });
 }
 
+/** With the goal untouched, it is the height that the member has to look at. */
+function checkHeight({ goalWeightKg, heightCm, units }: ProfileFields): void {
+  const error = goalFloorError(goalWeightKg, heightCm, units);
+  if (error) throw Problem.invalid({ heightCm: `Raise your goal weight first. ${error}` });
+}
+
+/** Sending only these leaves alone whatever another device has changed meanwhile. */
+export function changedFields(before: ProfileFields, after: Partial<ProfileFields>): ProfileEdit {
+  return Object.fromEntries(
+    Object.entries(after).filter(
+      ([name, value]) => JSON.stringify(value) !== JSON.stringify(before[name as keyof ProfileFields]),
+    ),
+  );
+}
+
 export function firstProfile(input: ProfileInput, now: Instant): OwnProfile {
   const { today, timeZone } = momentIn(now, input.timeZone);
   const fields = { ...input, goalDate: input.goalDate ?? null, units: input.units ?? 'metric' };
@@ -43,6 +58,7 @@ export function editProfile<P extends OwnProfile>(
 ): P {
   const after = { ...before, ...fields };
   const { today, timeZone } = momentIn(now, after.timeZone);
+  if (after.goalWeightKg === before.goalWeightKg) checkHeight(after);
   check(after, today);
   if (after.goalWeightKg !== before.goalWeightKg) {
     const goal = {
