@@ -33,7 +33,8 @@ function checkHeight({ goalWeightKg, heightCm, units }: ProfileFields): void {
 export function changedFields(before: ProfileFields, after: Partial<ProfileFields>): ProfileEdit {
   return Object.fromEntries(
     Object.entries(after).filter(
-      ([name, value]) => JSON.stringify(value) !== JSON.stringify(before[name as keyof ProfileFields]),
+      ([name, value]) =>
+        JSON.stringify(value) !== JSON.stringify(before[name as keyof ProfileFields]),
     ),
   );
 }

@@ -1,5 +1,8 @@
 import CircleUser from 'lucide-react-native/icons/circle-user';
 import type { Feature } from '../../navigation/index.ts';
+import { EditProfileScreen } from '../profile/screens/EditProfileScreen.tsx';
+import { RecordSummaryRow } from './components/SummaryRow.tsx';
+import { OpeningsScreen } from './screens/OpeningsScreen.tsx';
 import { SettingsScreen } from './screens/SettingsScreen.tsx';
 import { StaffAccountScreen } from './screens/StaffAccountScreen.tsx';
 
@@ -9,6 +12,8 @@ declare module '../../navigation/routes.ts' {
   }
   interface ScreenParams {
     Settings: undefined;
+    EditProfile: undefined;
+    Openings: undefined;
   }
 }
 
@@ -31,6 +36,21 @@ export const account: Feature = {
       roles: ['member'],
       component: SettingsScreen,
     },
+    {
+      name: 'EditProfile',
+      path: 'settings/profile',
+      title: 'Your profile',
+      roles: ['member'],
+      component: EditProfileScreen,
+    },
+    {
+      name: 'Openings',
+      path: 'settings/openings',
+      title: 'Who opened my record',
+      roles: ['member'],
+      component: OpeningsScreen,
+    },
   ],
+  slots: { recordRows: [RecordSummaryRow] },
   onLeave: ({ files }) => files.clear(),
 };

@@ -35,7 +35,10 @@ export class ExportService {
   async everythingAbout(member: Actor): Promise<object> {
     const document: Record<string, unknown> = await this.recordsOf(member);
     for (const type of LOG_TYPES)
-      document[EXPORTED_LOGS[type]] = inExportShape(await this.logs.list(member.id, type), member.id);
+      document[EXPORTED_LOGS[type]] = inExportShape(
+        await this.logs.list(member.id, type),
+        member.id,
+      );
     return document;
   }
 

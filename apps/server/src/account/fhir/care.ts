@@ -47,7 +47,11 @@ export function carePlans(versions: PlanVersion[]): Resource[] {
       created: plan.createdAt,
       author: { display: plan.authorName },
       activity: planItems(plan).map(description => ({
-        detail: { status: after ? 'stopped' : 'in-progress', scheduledString: 'Daily', description },
+        detail: {
+          status: after ? 'stopped' : 'in-progress',
+          scheduledString: 'Daily',
+          description,
+        },
       })),
       note: notes(plan.reason),
     };

@@ -45,7 +45,9 @@ function instruction(version: Prescription, next: Prescription | undefined): obj
   const boundsPeriod = { start: version.effectiveAt, end: next?.effectiveAt };
   return {
     text: `${doseText(version)} ${intervalText(version.frequencyDays)}`,
-    timing: { repeat: { boundsPeriod, frequency: 1, period: version.frequencyDays, periodUnit: 'd' } },
+    timing: {
+      repeat: { boundsPeriod, frequency: 1, period: version.frequencyDays, periodUnit: 'd' },
+    },
     ...dosage(version),
   };
 }

@@ -31,9 +31,25 @@ interface Measure {
 const MEASURES = {
   weight: { category: 'vital-signs', loinc: '29463-7', display: 'Body weight', ucum: 'kg' },
   height: { category: 'vital-signs', loinc: '8302-2', display: 'Body height', ucum: 'cm' },
-  bmi: { category: 'vital-signs', loinc: '39156-5', display: 'Body mass index (BMI) [Ratio]', ucum: 'kg/m2' },
-  waist: { category: 'exam', loinc: '8280-0', display: 'Waist Circumference at umbilicus by Tape measure', ucum: 'cm' },
-  steps: { category: 'activity', loinc: '41950-7', display: 'Number of steps in 24 hour Measured', ucum: '/d', unit: 'steps per day' },
+  bmi: {
+    category: 'vital-signs',
+    loinc: '39156-5',
+    display: 'Body mass index (BMI) [Ratio]',
+    ucum: 'kg/m2',
+  },
+  waist: {
+    category: 'exam',
+    loinc: '8280-0',
+    display: 'Waist Circumference at umbilicus by Tape measure',
+    ucum: 'cm',
+  },
+  steps: {
+    category: 'activity',
+    loinc: '41950-7',
+    display: 'Number of steps in 24 hour Measured',
+    ucum: '/d',
+    unit: 'steps per day',
+  },
   sleep: { category: 'activity', loinc: '93832-4', display: 'Sleep duration', ucum: 'h' },
 } satisfies Record<string, Measure>;
 

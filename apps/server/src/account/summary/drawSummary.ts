@@ -37,7 +37,12 @@ function drawSection(pdf: Pdf, { title, columns, rows, note }: Section): void {
     inType(pdf, 'body').table({
       maxWidth: CONTENT_WIDTH,
       columnStyles: columns ? Object.values(columns) : LABEL_AND_TEXT,
-      defaultStyle: { border: [0, 0, 0.5, 0], borderColor: INK.hairline, padding: [3, 6, 3, 0], textColor: INK.text },
+      defaultStyle: {
+        border: [0, 0, 0.5, 0],
+        borderColor: INK.hairline,
+        padding: [3, 6, 3, 0],
+        textColor: INK.text,
+      },
       data: head ? [head, ...rows] : rows,
     });
   }
@@ -53,13 +58,24 @@ function drawFooters(pdf: Pdf, { profile }: CareRecord): void {
     // Text below the margin would otherwise start a new page.
     pdf.page.margins.bottom = 0;
     inType(pdf, 'caption')
-      .text(`${profile.displayName}, born ${formatDate(profile.dob)} · Page ${page + 1} of ${count}`, MARGIN, top)
-      .text(`The member logged the weights, doses and side effects. “Missed” means not logged. Times are in ${profile.timeZone}.`);
+      .text(
+        `${profile.displayName}, born ${formatDate(profile.dob)} · Page ${page + 1} of ${count}`,
+        MARGIN,
+        top,
+      )
+      .text(
+        `The member logged the weights, doses and side effects. “Missed” means not logged. Times are in ${profile.timeZone}.`,
+      );
   }
 }
 
 export function drawSummary(record: CareRecord, clinic: Clinic, room: Room): Pdf {
-  const pdf = newPdf({ Title: TITLE, Author: clinic.name, Creator: 'Stepwell', CreationDate: new Date(record.moment.now) });
+  const pdf = newPdf({
+    Title: TITLE,
+    Author: clinic.name,
+    Creator: 'Stepwell',
+    CreationDate: new Date(record.moment.now),
+  });
   drawTitle(pdf, record, clinic);
   drawFigures(pdf, keyFigures(record));
   drawSection(pdf, { title: 'Treatment now', rows: treatmentNow(record) });

@@ -45,14 +45,19 @@ function drawWeights({ pdf, top, x }: Plot, { profile, weights }: CareRecord): v
   const points = weights
     .filter(({ date }) => date >= joinedOn)
     .map(({ date, weightKg }) => ({ date, weight: fromKg(weightKg, units) }));
-  const [least = fromKg(profile.startWeightKg, units), most = least] = extent(points, ({ weight }) => weight);
+  const [least = fromKg(profile.startWeightKg, units), most = least] = extent(
+    points,
+    ({ weight }) => weight,
+  );
   const y = scaleLinear([least - 1, most + 1], [top + PLOT_HEIGHT - 6, top + 18]).nice(4);
 
   for (const tick of y.ticks(4)) {
     pdf.moveTo(LEFT, y(tick)).lineTo(RIGHT, y(tick)).lineWidth(0.5).stroke(INK.hairline);
     inType(pdf, 'caption').text(`${tick} ${WEIGHT_UNIT[units]}`, MARGIN, y(tick), ONE_LINE);
   }
-  const line = points.map(({ date, weight }, index) => `${index ? 'L' : 'M'}${x(date)} ${y(weight)}`);
+  const line = points.map(
+    ({ date, weight }, index) => `${index ? 'L' : 'M'}${x(date)} ${y(weight)}`,
+  );
   if (line.length > 1) pdf.path(line.join(' ')).lineWidth(0.8).lineJoin('round').stroke(INK.accent);
   for (const { date, weight } of points) pdf.circle(x(date), y(weight), 1.3).fill(INK.accent);
 }
@@ -64,7 +69,11 @@ function drawLanes({ pdf, top, x }: Plot, { profile, doses, symptoms }: CareReco
   const lanes = [
     { name: 'Dose taken', color: INK.accent, dates: dueDates('taken') },
     { name: 'Skipped, missed', color: INK.danger, dates: dueDates('skipped', 'missed') },
-    { name: 'Side effect', color: INK.warning, dates: symptoms.filter(hasSymptom).map(({ date }) => date) },
+    {
+      name: 'Side effect',
+      color: INK.warning,
+      dates: symptoms.filter(hasSymptom).map(({ date }) => date),
+    },
   ];
   let y = top + PLOT_HEIGHT;
   for (const { name, color, dates } of lanes) {
@@ -89,8 +98,16 @@ export function drawTimeline(pdf: Pdf, record: CareRecord): void {
   const axis = drawLanes(plot, record) + 8;
   pdf.moveTo(LEFT, axis).lineTo(RIGHT, axis).lineWidth(0.5).stroke(INK.muted);
   for (const day of range(first, last, Math.ceil((last - first) / DATE_LABELS))) {
-    pdf.moveTo(scale(day), axis).lineTo(scale(day), axis + LINE_HEIGHT).stroke(INK.muted);
-    inType(pdf, 'caption').text(formatDate(dateOfDayNumber(day)), scale(day) + 3, axis + 8, ONE_LINE);
+    pdf
+      .moveTo(scale(day), axis)
+      .lineTo(scale(day), axis + LINE_HEIGHT)
+      .stroke(INK.muted);
+    inType(pdf, 'caption').text(
+      formatDate(dateOfDayNumber(day)),
+      scale(day) + 3,
+      axis + 8,
+      ONE_LINE,
+    );
   }
   pdf.y = axis + LINE_HEIGHT;
 }

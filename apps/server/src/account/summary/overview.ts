@@ -64,7 +64,11 @@ export function keyFigures({ profile, weights, doses }: CareRecord): KeyFigure[]
       value: weightChangeText(changeKg, units),
       detail: `${formatSigned(changePercent)}% · goal ${weightText(profile.goalWeightKg, units)}`,
     },
-    { name: 'Doses taken', value: `${taken} of ${outOf}`, detail: `${count('skipped')} · ${count('missed')}` },
+    {
+      name: 'Doses taken',
+      value: `${taken} of ${outOf}`,
+      detail: `${count('skipped')} · ${count('missed')}`,
+    },
   ];
 }
 

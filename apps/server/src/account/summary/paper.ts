@@ -4,8 +4,12 @@ import PDFDocument from 'pdfkit';
 export type Pdf = PDFKit.PDFDocument;
 
 // The fonts built into PDF lack many accents. The bundler copies these two by their addresses.
-const REGULAR = fileURLToPath(new URL('../../../../mobile/assets/fonts/Inter-Regular.ttf', import.meta.url));
-const SEMIBOLD = fileURLToPath(new URL('../../../../mobile/assets/fonts/Inter-SemiBold.ttf', import.meta.url));
+const REGULAR = fileURLToPath(
+  new URL('../../../../mobile/assets/fonts/Inter-Regular.ttf', import.meta.url),
+);
+const SEMIBOLD = fileURLToPath(
+  new URL('../../../../mobile/assets/fonts/Inter-SemiBold.ttf', import.meta.url),
+);
 
 export const MARGIN = 44;
 export const CONTENT_WIDTH = 507;
@@ -36,7 +40,14 @@ export function inType(pdf: Pdf, style: keyof typeof TYPE): Pdf {
 }
 
 export function newPdf(info: PDFKit.DocumentInfo): Pdf {
-  return new PDFDocument({ size: 'A4', margin: MARGIN, font: REGULAR, lang: 'en', bufferPages: true, info });
+  return new PDFDocument({
+    size: 'A4',
+    margin: MARGIN,
+    font: REGULAR,
+    lang: 'en',
+    bufferPages: true,
+    info,
+  });
 }
 
 /** Starts a new page first if less than `roomNeeded` is left, so that no heading stands alone. */

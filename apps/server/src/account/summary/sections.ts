@@ -93,7 +93,9 @@ function dosesSection({ doses, moment }: CareRecord, room: Room): Section {
 }
 
 function worstOf(reports: Log<'symptom'>[]): string {
-  const worst = Severity.options.findLast(level => reports.some(({ severity }) => severity === level));
+  const worst = Severity.options.findLast(level =>
+    reports.some(({ severity }) => severity === level),
+  );
   if (worst !== 'severe' && reports.some(isUrgentSymptom)) return 'Urgent';
   return worst ? SEVERITY_NAMES[worst] : '';
 }

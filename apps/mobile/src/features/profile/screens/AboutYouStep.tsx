@@ -1,11 +1,10 @@
-import { birthDateError, Problem, ProfileFields, SEX_NAMES } from '@stepwell/domain';
+import { birthDateError, Problem } from '@stepwell/domain';
 import type { ReactNode } from 'react';
-import { ChoiceField, DateField, LinkButton, TextField } from '../../../components/index.ts';
+import { LinkButton } from '../../../components/index.ts';
 import { useSchemaForm, useSession, useToday } from '../../../hooks/index.ts';
 import { useAuth } from '../../auth/hooks/useAuth.ts';
+import { AboutYou, AboutYouFields } from '../components/AboutYouFields.tsx';
 import { OnboardingStep, type StepProps } from '../components/OnboardingStep.tsx';
-
-const AboutYou = ProfileFields.pick({ displayName: true, dob: true, sex: true });
 
 export function AboutYouStep({
   answers: { displayName = '', dob = '', sex },
@@ -29,14 +28,11 @@ export function AboutYouStep({
       form={form}
       soFar={form.values}
     >
-      <TextField
-        label="Your name"
-        autoComplete="name"
-        autoCapitalize="words"
-        {...form.field('displayName')}
+      <AboutYouFields
+        name={form.field('displayName')}
+        dob={form.field('dob')}
+        sex={form.field('sex')}
       />
-      <DateField label="Date of birth" max={today} {...form.field('dob')} />
-      <ChoiceField label="Sex" options={SEX_NAMES} {...form.field('sex')} />
       <LinkButton text={`Not ${email}? Sign out`} onPress={() => void auth.signOut()} />
     </OnboardingStep>
   );
