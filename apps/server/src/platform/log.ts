@@ -1,4 +1,4 @@
-import { type Logger, pino } from 'pino';
+import { type Logger, pino, stdTimeFunctions } from 'pino';
 import type { Settings } from './settings.ts';
 
 // An error's message can quote a value or an address, so only its kind and its frames are kept.
@@ -18,10 +18,14 @@ export class ServerLog {
   readonly lines: Logger;
 
   constructor({ LOG_LEVEL }: Settings) {
-    this.lines = pino({ level: LOG_LEVEL, serializers: { err: withoutMessage } });
+    this.lines = pino({
+      level: LOG_LEVEL,
+      timestamp: stdTimeFunctions.isoTime,
+      serializers: { err: withoutMessage },
+    });
   }
 
-  failure(what: string, error: unknown): void {
-    this.lines.error({ err: error }, `${what} failed`);
+  failure(what: string, error: unknown, requestId?: string): void {
+    this.lines.error({ requestId, err: error }, `${what} failed`);
   }
 }

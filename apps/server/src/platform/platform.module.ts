@@ -1,5 +1,5 @@
 import { type DynamicModule, Module } from '@nestjs/common';
-import { APP_FILTER, APP_GUARD } from '@nestjs/core';
+import { APP_FILTER, APP_GUARD, DiscoveryModule } from '@nestjs/core';
 import { AccessGuard } from './access/access.guard.ts';
 import { CareAccess } from './access/careAccess.ts';
 import { RequestLimit } from './access/rateLimit.ts';
@@ -39,7 +39,7 @@ export class PlatformModule {
     return {
       module: PlatformModule,
       global: true,
-      imports: [DatabaseModule],
+      imports: [DatabaseModule, DiscoveryModule],
       controllers: [HealthController],
       providers: [
         ...shared,

@@ -9,6 +9,8 @@ it.each([
   ['PORT', 'eighty'],
   ['SMTP_URL', 'mail.example.com'],
   ['DATABASE_URL', 'mysql://db'],
+  ['TRUSTED_PROXIES', 'true'],
+  ['TRUSTED_PROXIES', '10.0.0.1, 2'],
   ['CLINIC_TIME_ZONE', 'London'],
 ])('names %s when it is %j', (name, value) => {
   expect(() => readSettings({ [name]: value })).toThrow(new RegExp(`^${name}: `));

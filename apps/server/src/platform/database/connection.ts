@@ -6,6 +6,9 @@ import { migrations } from './migrations/index.ts';
 import { SnakeCaseColumns } from './naming.ts';
 
 const MIGRATION_LOCK = 7001;
+export const CONNECT_WITHIN_MS = 10_000;
+/** Finds out a connection whose other end has vanished, as in a fail-over. */
+export const KEEP_ALIVE = { keepAlive: true, keepAliveInitialDelayMillis: 10_000 };
 
 const { builtins, getTypeParser, setTypeParser } = pg.types;
 const parseTimestamp = getTypeParser(builtins.TIMESTAMPTZ) as (text: string) => Date;
@@ -21,9 +24,9 @@ export async function connectionOptions(settings: Settings): Promise<DataSourceO
     migrations,
     namingStrategy: new SnakeCaseColumns(),
     installExtensions: false,
-    connectTimeoutMS: 10_000,
+    connectTimeoutMS: CONNECT_WITHIN_MS,
   } as const;
-  if (settings.DATABASE_URL) return { ...common, url: settings.DATABASE_URL };
+  if (settings.DATABASE_URL) return { ...common, url: settings.DATABASE_URL, extra: KEEP_ALIVE };
   // Loaded on demand: a clinic's server has no use for it.
   const { openEmbedded } = await import('./embedded.ts');
   const embedded = await openEmbedded(settings);
@@ -39,12 +42,16 @@ export async function connectionOptions(settings: Settings): Promise<DataSourceO
 class ClinicDataSource extends DataSource {
   override async destroy(): Promise<void> {
     await super.destroy();
-    await (this.options.extra as { embedded: EmbeddedDatabase } | undefined)?.embedded.close();
+    await (this.options.extra as { embedded?: EmbeddedDatabase }).embedded?.close();
   }
 }
 
 export async function openAndMigrate(options: DataSourceOptions): Promise<DataSource> {
-  const dataSource = await new ClinicDataSource(options).initialize();
+  const dataSource = await new ClinicDataSource(options).initialize().catch((cause: unknown) => {
+    // A host with several addresses refuses with a code alone.
+    const { message, code } = cause as NodeJS.ErrnoException;
+    throw new Error(`The database cannot be opened: ${message || code}`, { cause });
+  });
   await dataSource.transaction(async manager => {
     // Instances that start together migrate once.
     await manager.query('select pg_advisory_xact_lock($1)', [MIGRATION_LOCK]);

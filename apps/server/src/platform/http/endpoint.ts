@@ -4,6 +4,7 @@ import {
   HttpCode,
   RequestMapping,
   RequestMethod,
+  SetMetadata,
 } from '@nestjs/common';
 import { RouteConfig } from '@nestjs/platform-fastify';
 import { parseOrRefuse, type Route } from '@stepwell/domain';
@@ -15,12 +16,15 @@ declare module 'fastify' {
   }
 }
 
+export const ROUTE = Symbol('Route');
+
 /** Makes a method the handler of a route from the domain's tables. */
 export function Serves(route: Route): MethodDecorator {
   return applyDecorators(
     RequestMapping({ method: RequestMethod[route.method], path: route.path }),
     HttpCode(route.reply ? 200 : 204),
     RouteConfig({ route }),
+    SetMetadata(ROUTE, route),
   );
 }
 

@@ -1,16 +1,23 @@
 import { randomUUID } from 'node:crypto';
 import helmet from '@fastify/helmet';
 import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
+import { Problem } from '@stepwell/domain';
 import type { ServerLog } from '../log.ts';
 import type { Settings } from '../settings.ts';
+import { sendProblem } from './problem.filter.ts';
 
 const BODY_LIMIT_BYTES = 1024 * 1024;
+const UPLOAD_WITHIN_MS = 60_000;
 
 export function httpAdapter(settings: Settings, log: ServerLog): FastifyAdapter {
   const adapter = new FastifyAdapter({
     bodyLimit: BODY_LIMIT_BYTES,
+    requestTimeout: UPLOAD_WITHIN_MS,
     trustProxy: settings.TRUSTED_PROXIES,
     genReqId: () => randomUUID(),
+    // The router refuses these before any filter can.
+    frameworkErrors: (_error, _request, reply) =>
+      sendProblem(reply, new Problem(400, 'invalid', 'This address is malformed or too long.')),
   });
   adapter
     .getInstance()
@@ -46,8 +53,10 @@ export async function protect(
   { PUBLIC_URL }: Settings,
 ): Promise<void> {
   await server.register(helmet, {
+    frameguard: { action: 'deny' },
     contentSecurityPolicy: {
       directives: {
+        baseUri: ["'none'"],
         fontSrc: ["'self'"],
         // React Native's web build writes its styles into the page.
         styleSrc: ["'self'", "'unsafe-inline'"],

@@ -1,7 +1,8 @@
 import { Controller } from '@nestjs/common';
-import { healthRoutes as routes, Problem, type Reply } from '@stepwell/domain';
+import { healthRoutes as routes, type Reply } from '@stepwell/domain';
 import { Access } from '../access/actor.ts';
 import { Database } from '../database/database.ts';
+import { databaseUnavailable } from '../database/outage.ts';
 import { Serves } from './endpoint.ts';
 
 @Controller()
@@ -18,7 +19,7 @@ export class HealthController {
   @Access('anyone')
   async ready(): Promise<Reply<typeof routes.ready>> {
     await this.db.sql`select 1`.catch(() => {
-      throw new Problem(503, 'database_unavailable', 'The database is not answering.');
+      throw databaseUnavailable();
     });
     return { status: 'ok' };
   }

@@ -1,7 +1,9 @@
 import type { NestFastifyApplication } from '@nestjs/platform-fastify';
-import { kindOf, LOG_TYPES, ProblemDocument, type Route } from '@stepwell/domain';
+import { kindOf, LOG_TYPES, ProblemDocument, Role } from '@stepwell/domain';
 import { z } from 'zod';
 import { version } from '../../../package.json';
+import type { Audience } from '../access/actor.ts';
+import { type MountedRoute, mountedRoutes } from './mountedRoutes.ts';
 
 function jsonSchema(schema: z.ZodType, io: 'input' | 'output'): z.core.JSONSchema.BaseSchema {
   return z.toJSONSchema(schema, { io, unrepresentable: 'any' });
@@ -17,7 +19,22 @@ function parameters(schema: z.ZodObject | undefined, place: 'path' | 'query'): o
   }));
 }
 
-function operation({ summary, topic, params, query, body, reply }: Route): object {
+/** A token of any one of the roles will do. */
+function security(audiences: Audience[]): object[] {
+  if (audiences.includes('anyone')) return [];
+  const roles = audiences.includes('signedIn') ? Role.options : audiences;
+  return roles.map(role => ({ token: [role] }));
+}
+
+function operation({
+  summary,
+  topic,
+  audiences,
+  params,
+  query,
+  body,
+  reply,
+}: MountedRoute): object {
   const success = reply
     ? {
         200: {
@@ -33,6 +50,7 @@ function operation({ summary, topic, params, query, body, reply }: Route): objec
   return {
     summary,
     tags: [topic],
+    security: security(audiences),
     parameters: [...parameters(params, 'path'), ...parameters(query, 'query')],
     requestBody: body && {
       required: true,
@@ -42,7 +60,7 @@ function operation({ summary, topic, params, query, body, reply }: Route): objec
   };
 }
 
-function documentOf(routes: Iterable<Route>): object {
+function documentOf(routes: MountedRoute[]): object {
   const paths: Record<string, Record<string, object>> = {};
   for (const route of routes) {
     (paths[route.path.replace(/:(\w+)/g, '{$1}')] ??= {})[route.method.toLowerCase()] =
@@ -54,7 +72,6 @@ function documentOf(routes: Iterable<Route>): object {
   return {
     openapi: '3.1.0',
     info: { title: 'Stepwell', version },
-    security: [{ token: [] }],
     paths,
     components: {
       securitySchemes: { token: { type: 'http', scheme: 'bearer' } },
@@ -65,13 +82,9 @@ function documentOf(routes: Iterable<Route>): object {
 
 /** Describes the routes that the server really mounts. */
 export function serveOpenApi(server: NestFastifyApplication): void {
-  const routes = new Set<Route>();
   let document: object | undefined;
   server
     .getHttpAdapter()
     .getInstance()
-    .addHook('onRoute', ({ config }) => {
-      if (config?.route) routes.add(config.route);
-    })
-    .get('/openapi.json', () => (document ??= documentOf(routes)));
+    .get('/openapi.json', () => (document ??= documentOf(mountedRoutes(server))));
 }

@@ -2,6 +2,7 @@ import { STATUS_CODES } from 'node:http';
 import { type ArgumentsHost, Catch, type ExceptionFilter, HttpException } from '@nestjs/common';
 import { Problem, type RefusedEvent } from '@stepwell/domain';
 import type { FastifyError, FastifyReply } from 'fastify';
+import { databaseUnavailable, isOutage } from '../database/outage.ts';
 import { ServerLog } from '../log.ts';
 
 type Acknowledge = (refusal: RefusedEvent) => void;
@@ -22,6 +23,13 @@ function refusalIn(error: unknown): Problem | undefined {
     : undefined;
 }
 
+export function sendProblem(reply: FastifyReply, problem: Problem): void {
+  void reply
+    .status(problem.status)
+    .type('application/problem+json')
+    .send({ type: 'about:blank', title: STATUS_CODES[problem.status], ...problem.toDocument() });
+}
+
 /** Turns whatever a route or a socket event throws into a problem document. */
 @Catch()
 export class ProblemFilter implements ExceptionFilter {
@@ -37,21 +45,15 @@ export class ProblemFilter implements ExceptionFilter {
       return;
     }
     const reply = host.switchToHttp().getResponse<FastifyReply>();
-    const problem = this.problemFor(error, `Request ${reply.request.id}`);
-    void reply
-      .status(problem.status)
-      .type('application/problem+json')
-      .send({ type: 'about:blank', title: STATUS_CODES[problem.status], ...problem.toDocument() });
+    sendProblem(reply, this.problemFor(error, 'A request', reply.request.id));
   }
 
-  private problemFor(error: unknown, what: string): Problem {
+  private problemFor(error: unknown, what: string, requestId?: string): Problem {
     const refusal = refusalIn(error);
     if (refusal) return refusal;
-    this.log.failure(what, error);
-    return new Problem(
-      500,
-      'server_error',
-      'Something went wrong at the clinic’s server. Try again.',
-    );
+    this.log.failure(what, error, requestId);
+    return isOutage(error)
+      ? databaseUnavailable()
+      : new Problem(500, 'server_error', 'Something went wrong at the clinic’s server. Try again.');
   }
 }

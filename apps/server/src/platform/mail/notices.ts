@@ -1,4 +1,4 @@
-import { Inject, Injectable } from '@nestjs/common';
+import { Inject, Injectable, type OnModuleDestroy } from '@nestjs/common';
 import { type Instant, MINUTE_MS, plusMs } from '@stepwell/domain';
 import { Database } from '../database/database.ts';
 import { Jobs } from '../jobs.ts';
@@ -38,8 +38,9 @@ type Claimed = Notice & {
 
 /** The durable queue behind every e-mail but the sign-in code. */
 @Injectable()
-export class Notices {
+export class Notices implements OnModuleDestroy {
   private readonly kinds = new Map<string, NoticeKind>();
+  private stopping = false;
 
   constructor(
     private readonly db: Database,
@@ -63,6 +64,11 @@ export class Notices {
     };
   }
 
+  /** A long queue must not hold up a shutdown. */
+  onModuleDestroy(): void {
+    this.stopping = true;
+  }
+
   private async sendDue(): Promise<void> {
     for (let notice = await this.claim(); notice; notice = await this.claim()) {
       try {
@@ -79,6 +85,7 @@ export class Notices {
 
   // A lease, not a held lock: no connection waits on the mail server, and a crash only delays.
   private async claim(): Promise<Claimed | undefined> {
+    if (this.stopping) return undefined;
     const now = this.clock.now();
     const [notice] = await this.db.sql<Claimed>`
       update notices set send_at = ${plusMs(now, LEASE_MS)}, attempts = attempts + 1

@@ -1,4 +1,8 @@
-import { Injectable, type OnApplicationBootstrap, type OnModuleDestroy } from '@nestjs/common';
+import {
+  Injectable,
+  type OnApplicationBootstrap,
+  type OnApplicationShutdown,
+} from '@nestjs/common';
 import type { ChangedEvent } from '@stepwell/domain';
 import { CareAccess } from '../access/careAccess.ts';
 import { Database } from '../database/database.ts';
@@ -15,9 +19,10 @@ interface Delivery {
 
 /** Tells open apps to refetch a topic, once the transaction has committed. */
 @Injectable()
-export class Changes implements OnApplicationBootstrap, OnModuleDestroy {
+export class Changes implements OnApplicationBootstrap, OnApplicationShutdown {
   private readonly gathered = new Map<string, Delivery>();
   private timer?: NodeJS.Timeout;
+  private flushing?: Promise<void>;
 
   constructor(
     private readonly db: Database,
@@ -45,14 +50,16 @@ export class Changes implements OnApplicationBootstrap, OnModuleDestroy {
     this.sockets.io.on('changes', (deliveries: Delivery[]) => this.deliver(deliveries));
   }
 
-  async onModuleDestroy(): Promise<void> {
+  // By now the last requests have been answered, and the database is still open.
+  async onApplicationShutdown(): Promise<void> {
+    await this.flushing;
     if (this.timer) await this.flush();
   }
 
   private gather(db: Database, delivery: Delivery): void {
     db.afterCommit(() => {
       this.gathered.set(JSON.stringify(delivery), delivery);
-      this.timer ??= setTimeout(() => void this.flush(), GATHER_MS);
+      this.timer ??= setTimeout(() => (this.flushing = this.flush()), GATHER_MS);
     });
   }
 

@@ -1,8 +1,6 @@
 import { Inject, type OnApplicationShutdown } from '@nestjs/common';
 import { type OnGatewayInit, WebSocketServer } from '@nestjs/websockets';
-import { createAdapter } from '@socket.io/postgres-adapter';
 import { Problem, type Role } from '@stepwell/domain';
-import pg from 'pg';
 import type { Server, Socket } from 'socket.io';
 import type { Actor } from '../access/actor.ts';
 import { Sessions } from '../access/sessions.ts';
@@ -10,6 +8,7 @@ import { Jobs } from '../jobs.ts';
 import { ServerLog } from '../log.ts';
 import { SETTINGS, type Settings } from '../settings.ts';
 import { Gateway } from './gateway.ts';
+import { Relay } from './relay.ts';
 
 /** Every socket is in three rooms: its user's id, its role and its token's hash. */
 export type Room = Role | (string & {});
@@ -18,7 +17,7 @@ export type Room = Role | (string & {});
 @Gateway()
 export class Sockets implements OnGatewayInit, OnApplicationShutdown {
   @WebSocketServer() readonly io!: Server;
-  private pool?: pg.Pool;
+  private relay?: Relay;
 
   constructor(
     private readonly sessions: Sessions,
@@ -30,7 +29,8 @@ export class Sockets implements OnGatewayInit, OnApplicationShutdown {
   }
 
   afterInit(io: Server): void {
-    if (this.settings.DATABASE_URL) this.joinOtherInstances(io);
+    const { DATABASE_URL } = this.settings;
+    if (DATABASE_URL) this.relay = new Relay(io, DATABASE_URL, this.log);
     io.use((socket, next) => {
       this.admit(socket).then(
         () => next(),
@@ -50,7 +50,7 @@ export class Sockets implements OnGatewayInit, OnApplicationShutdown {
 
   /** They hear it through `io.on(event)`. */
   tellOtherInstances(event: string, payload: unknown): void {
-    if (this.pool) this.io.serverSideEmit(event, payload);
+    if (this.relay) this.io.serverSideEmit(event, payload);
   }
 
   close(room: Room): void {
@@ -60,22 +60,13 @@ export class Sockets implements OnGatewayInit, OnApplicationShutdown {
   }
 
   async onApplicationShutdown(): Promise<void> {
-    await this.pool?.end();
+    await this.relay?.close();
   }
 
   private async admit(socket: Socket): Promise<void> {
     const actor = await this.sessions.actorFor(socket.handshake.auth.token);
     socket.data = { actor };
     await socket.join([actor.id, actor.role, actor.tokenHash]);
-  }
-
-  private joinOtherInstances(io: Server): void {
-    const report = (error: Error): void =>
-      this.log.failure('Passing events between instances', error);
-    this.pool = new pg.Pool({ connectionString: this.settings.DATABASE_URL, max: 4 });
-    // Without these listeners the process dies when the database drops a connection.
-    this.pool.on('error', report).on('connect', client => client.on('error', report));
-    io.adapter(createAdapter(this.pool, { errorHandler: report }));
   }
 
   private async closeLapsed(): Promise<void> {
