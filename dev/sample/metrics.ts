@@ -28,7 +28,7 @@ async function logMetrics(story: Story, member: SampleMember, lastDaysAgo: numbe
       .map(ml => ({ id: newId(), date, ml })),
   );
   const nights = days
-    .map(({ ago, date }) => ({
+    .map(({ ago }) => ({
       id: newId(),
       start: plusMs(story.instant(ago + 1, '22:30'), upTo(20, 'bed', ago) * 5 * MINUTE_MS),
       end: plusMs(story.instant(ago, '06:00'), upTo(15, 'up', ago) * 5 * MINUTE_MS),

@@ -1,7 +1,7 @@
 import { challengeProgress, challengeRoutes as routes, logRoutes } from '@stepwell/domain';
 import fc from 'fast-check';
 import { beforeEach, expect, it } from 'vitest';
-import { A_CHALLENGE, addChallenge } from '../scenes/challenges.ts';
+import { addChallenge } from '../scenes/challenges.ts';
 import { onPostgres, startClinic } from '../support/clinic.ts';
 
 const clinic = await startClinic();
