@@ -69,9 +69,9 @@ it('offers a swap that suits the member, and searches, logs, edits and deletes o
 
   await app.setOffline(false);
   await expect(app.text(/Pending|Retry sync/)).toBeHidden();
-  expect(await mealsOf(member)).toMatchObject([
-    { name: 'Veggie burger', slot: 'lunch', grams: 62.5 },
-  ]);
+  await expect
+    .poll(() => mealsOf(member))
+    .toMatchObject([{ name: 'Veggie burger', slot: 'lunch', grams: 62.5 }]);
 });
 
 it('leaves yesterday’s meal as it was when its food is changed', async () => {

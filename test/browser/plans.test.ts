@@ -82,7 +82,7 @@ it('flags a 5 % milestone until the doctor publishes version 2, which the member
   await expect(doctor.text(/^v2$/)).toBeVisible();
 
   await phone.row('Calories').click();
-  await phone.tap('Previous day');
+  await phone.tab('Thu 7 January').click();
   await expect(phone.text(/1,900/)).toBeVisible();
   await expect(phone.text('150 kcal under target')).toBeVisible();
 });

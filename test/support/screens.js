@@ -29,7 +29,8 @@ export function appIn(page) {
     radio: byRole('radio'),
     checkbox: byRole('checkbox'),
     heading: byRole('heading'),
-    dialog: byRole('dialog'),
+    // Not by role: react-native-web gives `role=dialog` only to the modal whose animation ended last.
+    dialog: name => page.getByLabel(name, { exact: true }).and(page.locator('[aria-modal]')),
     field: label =>
       page
         .getByLabel(label, { exact: true })

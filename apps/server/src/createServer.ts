@@ -8,6 +8,7 @@ import { serveWebApp } from './platform/http/webApp.ts';
 import { ServerLog } from './platform/log.ts';
 import { PlatformModule } from './platform/platform.module.ts';
 import type { Ports } from './platform/ports.ts';
+import { Changes } from './platform/realtime/changes.ts';
 import type { Settings } from './platform/settings.ts';
 
 export type Server = NestFastifyApplication;
@@ -20,6 +21,10 @@ export async function createServer(settings: Settings, ports: Ports): Promise<Se
     httpAdapter(settings, log),
     { logger: false, abortOnError: false },
   );
+  server
+    .getHttpAdapter()
+    .getInstance()
+    .addHook('onClose', () => server.get(Changes).flushPending());
   await protect(server, settings);
   serveOpenApi(server);
   if (settings.WEB_DIR) await serveWebApp(server, settings.WEB_DIR);

@@ -1,8 +1,8 @@
+import { openSocketTransport } from '../features/chat/service/chatTransport.ts';
 import { deviceHealth } from '../features/metrics/service/deviceHealth';
 import { notifier } from '../features/reminders/service/notifier';
 import { files } from '../services/device/files';
 import { vault } from '../services/device/vault';
-import { openSocket } from '../services/socket.ts';
 import type { Ports } from './portTypes.ts';
 import { serverUrl } from './serverUrl';
 
@@ -12,5 +12,5 @@ export const ports: Ports = {
   notifier,
   healthStore: deviceHealth,
   files,
-  openSocket,
+  openChatTransport: openSocketTransport,
 };

@@ -2,6 +2,8 @@ export * from './joinReads.ts';
 export * from './useApi.ts';
 export * from './useLogs.ts';
 export * from './useMoment.ts';
+export * from './usePagedList.ts';
 export * from './useProfile.ts';
 export * from './useSchemaForm.ts';
 export * from './useSession.ts';
+export * from './useWriteAction.ts';

@@ -3,6 +3,10 @@ import { Problem, type Transport } from '@stepwell/domain';
 // Android's HTTP client would otherwise wait for ever.
 const TIMEOUT_MS = 20_000;
 
+export function createUnreachableProblem(): Problem {
+  return new Problem(0, 'unreachable', 'You’re offline. Check your connection and try again.');
+}
+
 export function isUnreachable(error: unknown): boolean {
   return error instanceof Problem && error.code === 'unreachable';
 }
@@ -26,7 +30,7 @@ export function httpTransport(serverUrl: string): Transport {
         json: isJson ? ((await response.json()) as unknown) : undefined,
       };
     } catch {
-      throw new Problem(0, 'unreachable', 'You’re offline. Check your connection and try again.');
+      throw createUnreachableProblem();
     } finally {
       clearTimeout(timer);
     }

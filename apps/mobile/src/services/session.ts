@@ -16,6 +16,7 @@ import type { KeyValueStore } from './device/vault.types.ts';
 import { httpTransport } from './http.ts';
 import { OwnerStorage } from './ownerStorage.ts';
 import { present } from './present.ts';
+import { createSocket } from './socket.ts';
 import { MemberData } from './sync/memberData.ts';
 
 interface SessionParts {
@@ -53,9 +54,9 @@ export class Session {
     if (account.role === 'member')
       this.member = new MemberData(new OwnerStorage(store, account.userId), this.api, present);
 
-    this.socket = ports
-      .openSocket(ports.serverUrl, token)
-      .on('changed', ({ topic }: ChangedEvent) => this.catchUp(topic));
+    this.socket = createSocket(ports.serverUrl, token).on('changed', ({ topic }: ChangedEvent) =>
+      this.catchUp(topic),
+    );
     this.connection = new Connection(this.socket, {
       catchUp: () => this.catchUp(EVERY_TOPIC),
       probe: () => void this.api(healthRoutes.health).catch(() => undefined),

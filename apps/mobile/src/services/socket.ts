@@ -1,6 +1,10 @@
 import { io, type Socket } from 'socket.io-client';
 
-export type OpenSocket = (serverUrl: string, token: string) => Socket;
-
-export const openSocket: OpenSocket = (serverUrl, token) =>
-  io(serverUrl, { auth: { token }, transports: ['websocket'], autoConnect: false, forceNew: true });
+export function createSocket(serverUrl: string, token: string): Socket {
+  return io(serverUrl, {
+    auth: { token },
+    transports: ['websocket'],
+    autoConnect: false,
+    forceNew: true,
+  });
+}

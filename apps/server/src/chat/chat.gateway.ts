@@ -17,7 +17,7 @@ export class ChatGateway {
   @Access('member', 'doctor', 'coach', 'support')
   join(
     @CurrentActor() actor: Actor,
-    @Payload({ schema: chatEvents.join }) payload: ChatPayload<'join'>,
+    @Payload(chatEvents.join) payload: ChatPayload<'join'>,
   ): Promise<ChatReplies['join']> {
     return this.reading.catchUp(actor, payload);
   }
@@ -26,7 +26,7 @@ export class ChatGateway {
   @Access('member', 'doctor', 'coach', 'support')
   message(
     @CurrentActor() actor: Actor,
-    @Payload({ schema: chatEvents.message }) payload: ChatPayload<'message'>,
+    @Payload(chatEvents.message) payload: ChatPayload<'message'>,
   ): Promise<ChatReplies['message']> {
     return this.messages.send(actor, payload);
   }
@@ -35,7 +35,7 @@ export class ChatGateway {
   @Access('member', 'doctor', 'coach', 'support')
   read(
     @CurrentActor() actor: Actor,
-    @Payload({ schema: chatEvents.read }) payload: ChatPayload<'read'>,
+    @Payload(chatEvents.read) payload: ChatPayload<'read'>,
   ): Promise<ChatReplies['read']> {
     return this.reading.markRead(actor, payload);
   }

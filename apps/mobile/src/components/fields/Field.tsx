@@ -56,16 +56,28 @@ export function Field({
 
 export function InputBox({
   focused,
+  compact,
   error,
   children,
 }: {
   focused?: boolean;
+  /** As tall as an `IconButton`. */
+  compact?: boolean;
   error?: string;
   children: ReactNode;
 }): ReactNode {
   const styles = useStyles();
   return (
-    <View style={[styles.box, focused && styles.focused, !!error && styles.wrong]}>{children}</View>
+    <View
+      style={[
+        styles.box,
+        compact && styles.compact,
+        focused && styles.focused,
+        !!error && styles.wrong,
+      ]}
+    >
+      {children}
+    </View>
   );
 }
 
@@ -81,6 +93,7 @@ const useStyles = themedStyles(colors => ({
     borderColor: colors.input,
     backgroundColor: colors.input,
   },
+  compact: { minHeight: size.touch, borderRadius: size.touch / 2 },
   focused: { borderColor: colors.accent },
   wrong: { borderColor: colors.danger },
 }));

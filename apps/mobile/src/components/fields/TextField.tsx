@@ -7,6 +7,7 @@ import { Field, type FieldProps, InputBox } from './Field.tsx';
 
 export interface TextFieldProps
   extends FieldProps, Bound<string>, Omit<TextInputProps, 'value' | 'onChange'> {
+  compact?: boolean;
   icon?: Glyph;
   start?: ReactNode;
   end?: ReactNode;
@@ -20,6 +21,7 @@ export function TextField({
   error,
   grow,
   onChange,
+  compact,
   icon,
   start,
   end,
@@ -31,7 +33,7 @@ export function TextField({
   const [focused, setFocused] = useState(false);
   return (
     <Field {...{ label, hideLabel, optional, hint, error, grow }}>
-      <InputBox focused={focused} error={error}>
+      <InputBox focused={focused} compact={compact} error={error}>
         {icon ? <Icon icon={icon} color="muted" /> : start}
         <TextInput
           aria-label={label}

@@ -1,8 +1,12 @@
 import {
+  type Clinic,
+  dayAndTimeInSentence,
   daysBetween,
   formatDate,
   type Instant,
   type Moment,
+  replyDueAt,
+  replyPromiseText,
   shortDate,
   type Thread,
   type ThreadKind,
@@ -32,4 +36,16 @@ export function previewText({ lastMessage }: Thread, viewerId: string): string |
   if (!lastMessage) return undefined;
   const isOwn = lastMessage.senderId === viewerId && lastMessage.kind !== 'event';
   return `${isOwn ? 'You: ' : ''}${lastMessage.text.replace(/\s+/g, ' ')}`;
+}
+
+export function formatReplyExpectation(
+  { waitingSince }: Thread,
+  clinic: Clinic,
+  moment: Moment,
+): string {
+  if (!waitingSince) return replyPromiseText(clinic);
+  const dueAt = replyDueAt(clinic, waitingSince);
+  return dueAt > moment.now
+    ? `Expect a reply by ${dayAndTimeInSentence(dueAt, moment)}`
+    : 'Sorry, your reply is late';
 }

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import helmet from '@fastify/helmet';
 import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
 import { Problem } from '@stepwell/domain';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { ServerLog } from '../log.ts';
 import type { Settings } from '../settings.ts';
 import { sendProblem } from './problem.filter.ts';
@@ -16,7 +17,7 @@ export function httpAdapter(settings: Settings, log: ServerLog): FastifyAdapter 
     trustProxy: settings.TRUSTED_PROXIES,
     genReqId: () => randomUUID(),
     // The router refuses these before any filter can.
-    frameworkErrors: (_error, _request, reply) =>
+    frameworkErrors: (_error: Error, _request: FastifyRequest, reply: FastifyReply) =>
       sendProblem(reply, new Problem(400, 'invalid', 'This address is malformed or too long.')),
   });
   adapter

@@ -1,8 +1,4 @@
-import {
-  Injectable,
-  type OnApplicationBootstrap,
-  type OnApplicationShutdown,
-} from '@nestjs/common';
+import { Injectable, type OnApplicationBootstrap } from '@nestjs/common';
 import type { ChangedEvent } from '@stepwell/domain';
 import { CareAccess } from '../access/careAccess.ts';
 import { Database } from '../database/database.ts';
@@ -19,7 +15,7 @@ interface Delivery {
 
 /** Tells open apps to refetch a topic, once the transaction has committed. */
 @Injectable()
-export class Changes implements OnApplicationBootstrap, OnApplicationShutdown {
+export class Changes implements OnApplicationBootstrap {
   private readonly gathered = new Map<string, Delivery>();
   private timer?: NodeJS.Timeout;
   private flushing?: Promise<void>;
@@ -50,8 +46,8 @@ export class Changes implements OnApplicationBootstrap, OnApplicationShutdown {
     this.sockets.io.on('changes', (deliveries: Delivery[]) => this.deliver(deliveries));
   }
 
-  // By now the last requests have been answered, and the database is still open.
-  async onApplicationShutdown(): Promise<void> {
+  /** Call at shutdown, after the last response and before the database connection closes. */
+  async flushPending(): Promise<void> {
     await this.flushing;
     if (this.timer) await this.flush();
   }

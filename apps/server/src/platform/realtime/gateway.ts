@@ -21,6 +21,9 @@ export function Gateway(): ClassDecorator {
 }
 
 /** A socket event's payload, checked against `schema`. */
-export const Payload = createParamDecorator(({ schema }: { schema: z.ZodType }, context) =>
-  parseOrRefuse(schema, context.switchToWs().getData()),
-);
+export function Payload(schema: z.ZodType): ParameterDecorator {
+  // Captured in a closure: as decorator data, Nest would treat `schema` as a validation pipe.
+  return createParamDecorator((_: unknown, context) =>
+    parseOrRefuse(schema, context.switchToWs().getData()),
+  )();
+}

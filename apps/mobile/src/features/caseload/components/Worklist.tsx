@@ -3,11 +3,18 @@ import Search from 'lucide-react-native/icons/search';
 import Users from 'lucide-react-native/icons/users';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
-import { Button, EmptyState, IconButton, ListScreen, Loaded } from '../../../components/index.ts';
+import {
+  Button,
+  EmptyState,
+  GroupedRow,
+  IconButton,
+  ListScreen,
+  Loaded,
+  Text,
+} from '../../../components/index.ts';
 import { useSession } from '../../../hooks/index.ts';
 import { useIsWide } from '../../../theme/index.ts';
 import { useCaseload, useCaseloadCounts } from '../hooks/useCaseload.ts';
-import { GroupedRow } from './GroupedRow.tsx';
 import { type KindChoice, WorklistFilters } from './WorklistFilters.tsx';
 import { WorklistRow } from './WorklistRow.tsx';
 
@@ -67,6 +74,13 @@ export function Worklist({ kind, onFilter, openId, onOpen }: WorklistProps): Rea
         return (
           <GroupedRow
             heading={groups[index - 1] === group ? undefined : heading.filter(Boolean).join(' · ')}
+            headingAction={
+              isWide && (
+                <Text variant="caption" color="muted">
+                  Last log
+                </Text>
+              )
+            }
             isLast={groups[index + 1] !== group}
           >
             <WorklistRow entry={entry} isOpen={entry.userId === openId} onOpen={onOpen} />

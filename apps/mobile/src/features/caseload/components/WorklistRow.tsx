@@ -6,9 +6,9 @@ import {
   shortDate,
 } from '@stepwell/domain';
 import type { ReactNode } from 'react';
-import { Avatar, Column, Row, Tag, Text, Touchable } from '../../../components/index.ts';
+import { PersonRow, Row, Tag, Text } from '../../../components/index.ts';
 import { useMoment } from '../../../hooks/index.ts';
-import { radius, space, themedStyles, useIsWide } from '../../../theme/index.ts';
+import { useIsWide } from '../../../theme/index.ts';
 import { flagLook, syncText } from './flagLook.ts';
 
 const FLAGS_SHOWN = 2;
@@ -27,52 +27,33 @@ interface WorklistRowProps {
 }
 
 export function WorklistRow({ entry, isOpen, onOpen }: WorklistRowProps): ReactNode {
-  const styles = useStyles();
   const isWide = useIsWide();
   const moment = useMoment();
   const unshown = entry.flags.length - FLAGS_SHOWN;
   return (
-    <Touchable
-      namedByContent
-      aria-current={isOpen}
-      onPress={() => onOpen(entry.userId)}
-      style={[styles.row, isWide && styles.wide, isOpen && styles.open]}
-    >
-      <Avatar name={entry.displayName} tone={isOpen ? 'accent' : 'muted'} size={42} />
-      <Column grow gap="xs">
-        <Row align="baseline">
-          <Text weight="semibold" grow>
-            {entry.displayName}
-          </Text>
-          <Text variant="caption" color="muted">
-            {!isWide && 'Last log '}
-            <Text variant="caption" weight="medium">
-              {lastLogText(entry.lastLogDate, moment.today)}
-            </Text>
-          </Text>
-        </Row>
-        {entry.flags.length > 0 && (
-          <Row wrap gap="xs">
-            {entry.flags.slice(0, FLAGS_SHOWN).map((flag, index) => (
-              <Tag
-                key={index}
-                text={flag.text.replace(PAST_TAG_LENGTH, '$1…')}
-                {...flagLook(flag)}
-              />
-            ))}
-            {unshown > 0 && <Tag text={`+${unshown}`} />}
-          </Row>
-        )}
-        <Text variant="caption" color="muted">
-          {syncText(entry.lastSyncedAt, moment)}
+    <PersonRow name={entry.displayName} isSelected={isOpen} onPress={() => onOpen(entry.userId)}>
+      <Row align="baseline">
+        <Text weight="semibold" grow>
+          {entry.displayName}
         </Text>
-      </Column>
-    </Touchable>
+        <Text variant="caption" color="muted">
+          {!isWide && 'Last log '}
+          <Text variant="caption" weight="medium">
+            {lastLogText(entry.lastLogDate, moment.today)}
+          </Text>
+        </Text>
+      </Row>
+      {entry.flags.length > 0 && (
+        <Row wrap gap="xs">
+          {entry.flags.slice(0, FLAGS_SHOWN).map((flag, index) => (
+            <Tag key={index} text={flag.text.replace(PAST_TAG_LENGTH, '$1…')} {...flagLook(flag)} />
+          ))}
+          {unshown > 0 && <Tag text={`+${unshown}`} />}
+        </Row>
+      )}
+      <Text variant="caption" color="muted">
+        {syncText(entry.lastSyncedAt, moment)}
+      </Text>
+    </PersonRow>
   );
 }
-
-const useStyles = themedStyles(colors => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.md },
-  wide: { marginHorizontal: -space.sm, paddingHorizontal: space.md, borderRadius: radius.button },
-  open: { backgroundColor: colors.accentTint },
-}));

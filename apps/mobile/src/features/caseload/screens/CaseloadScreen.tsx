@@ -1,16 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
 import Users from 'lucide-react-native/icons/users';
 import { type ReactNode, useEffect, useId } from 'react';
-import { View } from 'react-native';
-import { Column, EmptyState } from '../../../components/index.ts';
+import { EmptyState, SplitView } from '../../../components/index.ts';
 import { useNavigator, useParams } from '../../../navigation/index.ts';
-import { themedStyles, useIsWide } from '../../../theme/index.ts';
+import { useIsWide } from '../../../theme/index.ts';
 import { MemberRecord } from '../../record/components/MemberRecord.tsx';
 import { Worklist } from '../components/Worklist.tsx';
 import { useWorklistKeys } from '../hooks/useWorklistKeys';
 
 export function CaseloadScreen(): ReactNode {
-  const styles = useStyles();
   const navigator = useNavigator();
   const { kind, memberId, tab } = useParams<'Caseload'>() ?? {};
   const isWide = useIsWide();
@@ -31,33 +29,27 @@ export function CaseloadScreen(): ReactNode {
       : navigator.navigate('MemberRecord', { memberId: id });
 
   return (
-    <View style={styles.panes}>
-      <Column id={worklistId} grow={!isWide} style={isWide && styles.worklist}>
+    <SplitView
+      listId={worklistId}
+      detailId={recordId}
+      list={
         <Worklist
           kind={kind}
           onFilter={chosen => navigator.setParams({ kind: chosen })}
           openId={memberId}
           onOpen={open}
         />
-      </Column>
-      {isWide && (
-        <Column id={recordId} grow justify="center">
-          {memberId ? (
-            <MemberRecord key={memberId} memberId={memberId} tab={tab} />
-          ) : (
-            <EmptyState
-              icon={Users}
-              title="Choose a member"
-              text="Those who need you most are at the top. The arrow keys move through the list, and Enter opens a record."
-            />
-          )}
-        </Column>
+      }
+    >
+      {memberId ? (
+        <MemberRecord key={memberId} memberId={memberId} tab={tab} />
+      ) : (
+        <EmptyState
+          icon={Users}
+          title="Choose a member"
+          text="Those who need you most are at the top. The arrow keys move through the list, and Enter opens a record."
+        />
       )}
-    </View>
+    </SplitView>
   );
 }
-
-const useStyles = themedStyles(colors => ({
-  panes: { flex: 1, flexDirection: 'row' },
-  worklist: { width: 316, borderRightWidth: 1, borderColor: colors.hairline },
-}));

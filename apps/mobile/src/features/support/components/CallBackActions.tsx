@@ -2,15 +2,20 @@ import { type CallBack, callBackRoutes, canClaimCallBack, firstName } from '@ste
 import Phone from 'lucide-react-native/icons/phone';
 import { type ReactNode, useState } from 'react';
 import { Button, dial, Row } from '../../../components/index.ts';
-import { useMoment, useSession } from '../../../hooks/index.ts';
-import { useTap } from '../hooks/useTap.ts';
+import { useMoment, useSession, useWriteAction } from '../../../hooks/index.ts';
 import { OutcomeSheet } from './OutcomeSheet.tsx';
 
 function CallButtons({ callBack }: { callBack: CallBack }): ReactNode {
   const [logging, setLogging] = useState(false);
   return (
     <Row wrap>
-      <Button text={`Call ${firstName(callBack.memberName)}`} icon={Phone} small grow onPress={() => void dial(callBack.phone)} />
+      <Button
+        text={`Call ${firstName(callBack.memberName)}`}
+        icon={Phone}
+        small
+        grow
+        onPress={() => void dial(callBack.phone)}
+      />
       <Button text="Log outcome" look="grey" small grow onPress={() => setLogging(true)} />
       {logging && <OutcomeSheet callBack={callBack} onClose={() => setLogging(false)} />}
     </Row>
@@ -21,7 +26,7 @@ function CallButtons({ callBack }: { callBack: CallBack }): ReactNode {
 export function CallBackActions({ callBack }: { callBack: CallBack }): ReactNode {
   const { userId } = useSession().account;
   const { now } = useMoment();
-  const claim = useTap(callBackRoutes.claim);
+  const claim = useWriteAction(callBackRoutes.claim);
   if (callBack.agentId === userId) return <CallButtons callBack={callBack} />;
   if (!canClaimCallBack(callBack, now)) return null;
   const text = callBack.agentId ? 'Take over call' : 'Claim call';

@@ -1,9 +1,21 @@
 import { supportRoutes, type Thread } from '@stepwell/domain';
 import Inbox from 'lucide-react-native/icons/inbox';
 import type { ReactNode } from 'react';
-import { Avatar, Button, FailureBanner, IconDisc, ListRow, Loaded, RowCard, Sheet, Text, TextField, toast } from '../../../components/index.ts';
+import {
+  Avatar,
+  Button,
+  FailureBanner,
+  IconDisc,
+  ListRow,
+  Loaded,
+  RowCard,
+  Sheet,
+  Text,
+  TextField,
+  toast,
+} from '../../../components/index.ts';
+import { useWriteAction } from '../../../hooks/index.ts';
 import { useChatDetails, useNoteForm } from '../hooks/useChatDetails.ts';
-import { useTap } from '../hooks/useTap.ts';
 import { ChatBackground } from './ChatBackground.tsx';
 
 export interface ChatSheetProps {
@@ -24,7 +36,12 @@ export function NotesSheet({ thread, onClose }: ChatSheetProps): ReactNode {
       isDirty={form.isDirty}
       footer={<Button text="Save note" busy={form.isSubmitting} onPress={form.submit} />}
     >
-      <TextField label="New note" hint="Only support agents see it." multiline {...form.field('text')} />
+      <TextField
+        label="New note"
+        hint="Only support agents see it."
+        multiline
+        {...form.field('text')}
+      />
       <FailureBanner message={form.error} />
       <ChatBackground thread={thread} />
     </Sheet>
@@ -53,16 +70,18 @@ export function PassToDoctorSheet({ thread, onClose }: ChatSheetProps): ReactNod
       />
       <FailureBanner message={form.error} />
       <Text color="muted">
-        The member is told that you passed it on. If it sounds urgent, ask them to open “Feeling unwell?” now.
+        The member is told that you passed it on. If it sounds urgent, ask them to open “Feeling
+        unwell?” now.
       </Text>
     </Sheet>
   );
 }
 
 export function TransferSheet({ thread, onClose }: ChatSheetProps): ReactNode {
-  const { send } = useTap(supportRoutes.transfer);
+  const { send } = useWriteAction(supportRoutes.transfer);
   const handTo = async (agentId: string | null, name: string): Promise<void> => {
-    if (await send({ params: { id: thread.id }, body: { agentId } }, `Transferred to ${name}`)) onClose();
+    if (await send({ params: { id: thread.id }, body: { agentId } }, `Transferred to ${name}`))
+      onClose();
   };
   return (
     <Sheet title="Transfer this chat" caption={thread.memberName} onClose={onClose}>
@@ -72,10 +91,20 @@ export function TransferSheet({ thread, onClose }: ChatSheetProps): ReactNode {
             {agents
               .filter(({ id }) => id !== thread.staffId)
               .map(({ id, displayName }) => (
-                <ListRow key={id} title={displayName} start={<Avatar name={displayName} size={42} />} onPress={() => void handTo(id, displayName)} />
+                <ListRow
+                  key={id}
+                  title={displayName}
+                  start={<Avatar name={displayName} size={42} />}
+                  onPress={() => void handTo(id, displayName)}
+                />
               ))}
             {!!thread.staffId && (
-              <ListRow title="Back to the queue" detail="For any agent to claim" start={<IconDisc icon={Inbox} />} onPress={() => void handTo(null, 'the queue')} />
+              <ListRow
+                title="Back to the queue"
+                detail="For any agent to claim"
+                start={<IconDisc icon={Inbox} />}
+                onPress={() => void handTo(null, 'the queue')}
+              />
             )}
           </RowCard>
         )}

@@ -1,11 +1,23 @@
-import { type CallBack, callBackRoutes, type CallOutcome, firstName, MOST_CALL_ATTEMPTS } from '@stepwell/domain';
+import {
+  type CallBack,
+  callBackRoutes,
+  type CallOutcome,
+  firstName,
+  MOST_CALL_ATTEMPTS,
+} from '@stepwell/domain';
 import type { ReactNode } from 'react';
 import { Button, Sheet, Text } from '../../../components/index.ts';
-import { useTap } from '../hooks/useTap.ts';
+import { useWriteAction } from '../../../hooks/index.ts';
 
-export function OutcomeSheet({ callBack, onClose }: { callBack: CallBack; onClose: () => void }): ReactNode {
+export function OutcomeSheet({
+  callBack,
+  onClose,
+}: {
+  callBack: CallBack;
+  onClose: () => void;
+}): ReactNode {
   const { id, memberName, attempts } = callBack;
-  const { send, button } = useTap(callBackRoutes.logOutcome);
+  const { send, button } = useWriteAction(callBackRoutes.logOutcome);
   const disabled = button.disabled || button.busy;
   const log = async (outcome: CallOutcome): Promise<void> => {
     if (await send({ params: { id }, body: { outcome } }, 'Call logged')) onClose();
@@ -17,9 +29,15 @@ export function OutcomeSheet({ callBack, onClose }: { callBack: CallBack; onClos
       onClose={onClose}
       footer={
         <>
-          <Button text={`Reached ${firstName(memberName)}`} disabled={disabled} onPress={() => void log('reached')} />
           <Button
-            text={attempts + 1 < MOST_CALL_ATTEMPTS ? 'No answer, try again' : 'No answer, stop trying'}
+            text={`Reached ${firstName(memberName)}`}
+            disabled={disabled}
+            onPress={() => void log('reached')}
+          />
+          <Button
+            text={
+              attempts + 1 < MOST_CALL_ATTEMPTS ? 'No answer, try again' : 'No answer, stop trying'
+            }
             look="grey"
             disabled={disabled}
             onPress={() => void log('no_answer')}

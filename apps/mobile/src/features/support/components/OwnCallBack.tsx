@@ -8,8 +8,7 @@ import {
 import PhoneIncoming from 'lucide-react-native/icons/phone-incoming';
 import type { ReactNode } from 'react';
 import { Button, Card, Column, confirm, IconDisc, Row, Text } from '../../../components/index.ts';
-import { useMoment } from '../../../hooks/index.ts';
-import { useTap } from '../hooks/useTap.ts';
+import { useMoment, useWriteAction } from '../../../hooks/index.ts';
 import { callWindowText } from '../words.ts';
 
 function progressText(
@@ -26,7 +25,7 @@ function progressText(
 
 export function OwnCallBack({ callBack }: { callBack: CallBack }): ReactNode {
   const moment = useMoment();
-  const cancel = useTap(callBackRoutes.cancel);
+  const cancel = useWriteAction(callBackRoutes.cancel);
   const askToCancel = async (): Promise<void> => {
     const sure = await confirm({
       title: 'Cancel this call back?',

@@ -1,27 +1,29 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Column, Divider, Section, Text } from '../../../components/index.ts';
-import { radius, space, themedStyles, useIsWide } from '../../../theme/index.ts';
+import { radius, space, themedStyles, useIsWide } from '../theme/index.ts';
+import { Column, Divider } from './Layout.tsx';
+import { Section } from './Section.tsx';
 
 interface GroupedRowProps {
   /** Only the first row of a group has one. */
   heading?: string;
+  headingAction?: ReactNode;
   isLast: boolean;
   children: ReactNode;
 }
 
 /** A long list draws only the rows in view, so each draws its own slice of the group's card. */
-export function GroupedRow({ heading, isLast, children }: GroupedRowProps): ReactNode {
+export function GroupedRow({
+  heading,
+  headingAction,
+  isLast,
+  children,
+}: GroupedRowProps): ReactNode {
   const styles = useStyles();
   const isWide = useIsWide();
-  const columnName = isWide && (
-    <Text variant="caption" color="muted">
-      Last log
-    </Text>
-  );
   return (
     <Column gap="sm" style={isLast && styles.apart}>
-      {!!heading && <Section title={heading} action={columnName} />}
+      {!!heading && <Section title={heading} action={headingAction} />}
       <View style={!isWide && [styles.slice, !!heading && styles.top, isLast && styles.bottom]}>
         {!isWide && !heading && <Divider />}
         {children}

@@ -1,0 +1,15 @@
+import { useEffect } from 'react';
+import type { Conversation } from '../store/chatClient.ts';
+import { useChatClient, useIsChatConnected } from './useChatClient.ts';
+
+/** Opens a thread, and catches up whenever the socket connects, which includes each foregrounding. */
+export function useConversation(threadId: string): Conversation {
+  const conversation = useChatClient().getConversation(threadId);
+  const isConnected = useIsChatConnected();
+  useEffect(() => {
+    if (!isConnected) return;
+    void conversation.history.catchUp();
+    void conversation.outbox.retryTransientFailures();
+  }, [conversation, isConnected]);
+  return conversation;
+}
