@@ -27,6 +27,7 @@ export * from './ListRow.tsx';
 export * from './Logo.tsx';
 export * from './PersonRow.tsx';
 export * from './ProgressBar.tsx';
+export * from './screen/FormSheet.tsx';
 export * from './screen/Screen.tsx';
 export * from './screen/ScreenFrame.tsx';
 export * from './screen/ScreenHeader.tsx';

@@ -1,5 +1,6 @@
 export * from './joinReads.ts';
 export * from './useApi.ts';
+export * from './useDebouncedText.ts';
 export * from './useLogs.ts';
 export * from './useMoment.ts';
 export * from './usePagedList.ts';

@@ -1,7 +1,7 @@
 import { Controller } from '@nestjs/common';
-import { type Clinic, clinicRoutes as routes } from '@stepwell/domain';
-import { Access } from '../platform/access/actor.ts';
-import { Serves } from '../platform/http/endpoint.ts';
+import { type Clinic, clinicRoutes as routes, type Received } from '@stepwell/domain';
+import { Access, type Actor, CurrentActor } from '../platform/access/actor.ts';
+import { Input, Serves } from '../platform/http/endpoint.ts';
 import { ClinicService } from './clinic.service.ts';
 
 @Controller()
@@ -12,5 +12,14 @@ export class ClinicController {
   @Access('signedIn')
   get(): Promise<Clinic> {
     return this.clinic.get();
+  }
+
+  @Serves(routes.update)
+  @Access('admin')
+  update(
+    @CurrentActor() admin: Actor,
+    @Input() { body }: Received<typeof routes.update>,
+  ): Promise<void> {
+    return this.clinic.update(admin, body);
   }
 }

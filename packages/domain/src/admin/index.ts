@@ -1,2 +1,3 @@
+export * from './audit.ts';
 export * from './routes.ts';
 export * from './staff.ts';

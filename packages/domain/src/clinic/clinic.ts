@@ -36,4 +36,11 @@ export const clinicRoutes = {
     topic: 'clinic',
     reply: Clinic,
   },
+  update: {
+    method: 'PUT',
+    path: '/clinic',
+    summary: 'Change the clinic’s name, hours and numbers',
+    topic: 'clinic',
+    body: Clinic,
+  },
 } satisfies Record<string, Route>;

@@ -1,1 +1,2 @@
 export * from './clinic.ts';
+export * from './typedClinic.ts';

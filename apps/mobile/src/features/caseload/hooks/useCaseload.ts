@@ -10,10 +10,8 @@ import {
   useInfiniteQuery,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
-import { useRead, useSession } from '../../../hooks/index.ts';
-
-const TYPING_PAUSE_MS = 200;
+import { useEffect } from 'react';
+import { useDebouncedText, useRead, useSession } from '../../../hooks/index.ts';
 
 export function useCaseloadCounts(): CaseloadCounts | undefined {
   return useRead(caseloadRoutes.counts).data;
@@ -23,21 +21,12 @@ export function useUrgentCount(): number {
   return useCaseloadCounts()?.groups.urgent ?? 0;
 }
 
-function useAfterPause(typed: string): string {
-  const [settled, setSettled] = useState(typed);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(typed), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [typed]);
-  return settled;
-}
-
 export function useCaseload(
   search: string,
   kind?: string,
 ): UseInfiniteQueryResult<CaseloadEntry[]> {
   const { api, socket } = useSession();
-  const q = useAfterPause(search.trim()) || undefined;
+  const q = useDebouncedText(search.trim()) || undefined;
   const list = useInfiniteQuery({
     queryKey: [caseloadRoutes.list.topic, { q, kind }],
     queryFn: ({ pageParam: cursor }) => api(caseloadRoutes.list, { query: { q, kind, cursor } }),

@@ -1,11 +1,11 @@
 import { CancelReason } from '@stepwell/domain';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
-import { TextField, toast } from '../../../components/index.ts';
+import { FormSheet, TextField, toast } from '../../../components/index.ts';
 import { useSchemaForm, useSession } from '../../../hooks/index.ts';
 import { useVisitMove } from '../hooks/useVisitMove.ts';
 import { useVisitWords } from '../hooks/useVisitWords.ts';
-import { VisitFormSheet, type VisitSheetProps } from './VisitFormSheet.tsx';
+import type { VisitSheetProps } from '../types.ts';
 
 export function CancelSheet({ visit, onClose }: VisitSheetProps): ReactNode {
   const { member } = useSession();
@@ -16,7 +16,7 @@ export function CancelSheet({ visit, onClose }: VisitSheetProps): ReactNode {
     toast('Consultation cancelled.');
   });
   return (
-    <VisitFormSheet
+    <FormSheet
       title="Cancel this time?"
       caption={useVisitWords().whoAndWhen(visit)}
       action="Yes, cancel it"
@@ -35,6 +35,6 @@ export function CancelSheet({ visit, onClose }: VisitSheetProps): ReactNode {
         }
         {...form.field('reason')}
       />
-    </VisitFormSheet>
+    </FormSheet>
   );
 }

@@ -1,12 +1,12 @@
 import { MOST_OTHER_SLOTS, typedSlotStarts, VisitDecline, wallClock } from '@stepwell/domain';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
-import { TextField, toast } from '../../../components/index.ts';
+import { FormSheet, TextField, toast } from '../../../components/index.ts';
 import { useMoment, useSchemaForm } from '../../../hooks/index.ts';
 import { useVisitMove } from '../hooks/useVisitMove.ts';
 import { useVisitWords } from '../hooks/useVisitWords.ts';
+import type { VisitSheetProps } from '../types.ts';
 import { SlotTimesField } from './SlotTimesField.tsx';
-import { VisitFormSheet, type VisitSheetProps } from './VisitFormSheet.tsx';
 
 export function DeclineSheet({ visit, onClose }: VisitSheetProps): ReactNode {
   const moment = useMoment();
@@ -22,7 +22,7 @@ export function DeclineSheet({ visit, onClose }: VisitSheetProps): ReactNode {
     },
   );
   return (
-    <VisitFormSheet
+    <FormSheet
       title="Decline request"
       caption={useVisitWords().whoAndWhen(visit)}
       action={form.values.times.length > 0 ? 'Decline and offer these times' : 'Decline request'}
@@ -38,6 +38,6 @@ export function DeclineSheet({ visit, onClose }: VisitSheetProps): ReactNode {
         after={wallClock(visit.slotStart, moment.timeZone)}
         {...form.field('times')}
       />
-    </VisitFormSheet>
+    </FormSheet>
   );
 }

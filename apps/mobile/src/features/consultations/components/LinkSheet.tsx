@@ -1,13 +1,13 @@
 import { numberInLink, TypedMeetingLink } from '@stepwell/domain';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
-import { TextField, toast } from '../../../components/index.ts';
+import { FormSheet, TextField, toast } from '../../../components/index.ts';
 import { useSchemaForm } from '../../../hooks/index.ts';
 import { useHours } from '../hooks/useSchedule.ts';
 import { useVisitMove } from '../hooks/useVisitMove.ts';
 import { useVisitWords } from '../hooks/useVisitWords.ts';
+import type { VisitSheetProps } from '../types.ts';
 import { MODE_ICONS } from './modeIcons.ts';
-import { VisitFormSheet, type VisitSheetProps } from './VisitFormSheet.tsx';
 
 const FIELDS = {
   video: { label: 'Video link', inputMode: 'url', placeholder: 'https://' },
@@ -38,12 +38,7 @@ export function LinkSheet({ visit, onClose }: VisitSheetProps): ReactNode {
     toast(done);
   });
   return (
-    <VisitFormSheet
-      {...words}
-      caption={useVisitWords().whoAndWhen(visit)}
-      form={form}
-      onClose={onClose}
-    >
+    <FormSheet {...words} caption={useVisitWords().whoAndWhen(visit)} form={form} onClose={onClose}>
       <TextField
         {...FIELDS[visit.mode]}
         icon={MODE_ICONS[visit.mode]}
@@ -54,6 +49,6 @@ export function LinkSheet({ visit, onClose }: VisitSheetProps): ReactNode {
         {...form.field('link')}
         value={form.values.link ?? numberInLink(known) ?? known}
       />
-    </VisitFormSheet>
+    </FormSheet>
   );
 }

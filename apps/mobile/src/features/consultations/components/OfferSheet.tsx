@@ -11,12 +11,11 @@ import {
 } from '@stepwell/domain';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
-import { ManyChoicesField, toast } from '../../../components/index.ts';
+import { FormSheet, ManyChoicesField, toast } from '../../../components/index.ts';
 import { type Bound, useMoment, useSchemaForm } from '../../../hooks/index.ts';
 import { useHours, useOfferSlot } from '../hooks/useSchedule.ts';
 import { SlotLengthField } from './NumberChoices.tsx';
 import { SlotTimesField } from './SlotTimesField.tsx';
-import { VisitFormSheet } from './VisitFormSheet.tsx';
 
 const MOST_AT_ONCE = 6;
 
@@ -58,21 +57,16 @@ export function OfferSheet({ member, suggested, onClose }: OfferSheetProps): Rea
   const typed: Bound<WallClock[]> = form.field('times');
 
   return (
-    <VisitFormSheet
+    <FormSheet
       title="Offer slots"
       caption={member ? `Only for ${member.displayName}` : 'For anyone on your caseload'}
       action={`Offer ${countOf(typed.value.length, 'slot')}`}
       form={form}
       onClose={onClose}
     >
-      <SlotTimesField
-        label="When, by your clock"
-        most={MOST_AT_ONCE}
-        after={first}
-        {...typed}
-      />
+      <SlotTimesField label="When, by your clock" most={MOST_AT_ONCE} after={first} {...typed} />
       <ManyChoicesField label="How to meet" options={VISIT_MODE_NAMES} {...form.field('modes')} />
       <SlotLengthField {...form.field('minutes')} value={form.values.minutes ?? usualMinutes} />
-    </VisitFormSheet>
+    </FormSheet>
   );
 }

@@ -1,16 +1,18 @@
 import { type ConsultationDetail, NewNoteAddition } from '@stepwell/domain';
 import { type ReactNode, useState } from 'react';
-import { LinkButton, Section, TextField } from '../../../components/index.ts';
+import { FormSheet, LinkButton, Section, TextField } from '../../../components/index.ts';
 import { useSchemaForm } from '../../../hooks/index.ts';
 import { useVisitMove } from '../hooks/useVisitMove.ts';
-import { VisitFormSheet, type VisitSheetProps } from './VisitFormSheet.tsx';
+import type { VisitSheetProps } from '../types.ts';
 import { SignedText, SummarySection } from './VisitSections.tsx';
 
 function AdditionSheet({ visit, onClose }: VisitSheetProps): ReactNode {
   const add = useVisitMove('addToNote');
-  const form = useSchemaForm(NewNoteAddition, { text: '' }, body => add(visit.id, body).then(onClose));
+  const form = useSchemaForm(NewNoteAddition, { text: '' }, body =>
+    add(visit.id, body).then(onClose),
+  );
   return (
-    <VisitFormSheet
+    <FormSheet
       title="Add to the note"
       caption="It is signed and dated, and cannot be changed."
       action="Sign addition"
@@ -18,7 +20,7 @@ function AdditionSheet({ visit, onClose }: VisitSheetProps): ReactNode {
       onClose={onClose}
     >
       <TextField label="Addition" multiline autoFocus {...form.field('text')} />
-    </VisitFormSheet>
+    </FormSheet>
   );
 }
 

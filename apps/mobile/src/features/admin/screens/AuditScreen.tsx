@@ -1,0 +1,63 @@
+import { type AuditEntry, dayAndTime, describeAuditAction } from '@stepwell/domain';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
+import type { ReactNode } from 'react';
+import {
+  EmptyState,
+  LinkButton,
+  ListRow,
+  ListScreen,
+  Loaded,
+  Tag,
+} from '../../../components/index.ts';
+import { useMoment } from '../../../hooks/index.ts';
+import { useNavigator, useParams } from '../../../navigation/index.ts';
+import { useAuditEntries, useRefetchOnFocus } from '../hooks/useAdminData.ts';
+
+function AuditRow({ entry }: { entry: AuditEntry }): ReactNode {
+  const subjectName = entry.subjectId && (entry.subjectName ?? 'No such account now');
+  return (
+    <ListRow
+      title={[describeAuditAction(entry.action), subjectName].filter(Boolean).join(' · ')}
+      detail={`${entry.actorName} · ${dayAndTime(entry.at, useMoment())}`}
+      end={!entry.allowed && <Tag text="Refused" tone="danger" />}
+    />
+  );
+}
+
+export function AuditScreen(): ReactNode {
+  const navigator = useNavigator();
+  const { actorId, subjectId } = useParams<'Audit'>() ?? {};
+  const entries = useAuditEntries({ actorId, subjectId });
+  const isFiltered = !!(actorId ?? subjectId);
+  useRefetchOnFocus();
+
+  return (
+    <ListScreen
+      title="Audit log"
+      caption={isFiltered ? 'One person' : 'Who opened or changed what'}
+      actions={
+        isFiltered && (
+          <LinkButton
+            text="Show everyone"
+            onPress={() => navigator.setParams({ actorId: undefined, subjectId: undefined })}
+          />
+        )
+      }
+      items={entries.data ?? []}
+      keyOf={({ id }) => id}
+      renderItem={entry => <AuditRow entry={entry} />}
+      onEndReached={entries.loadNextPage}
+      empty={
+        <Loaded query={entries}>
+          {() => (
+            <EmptyState
+              icon={ScrollText}
+              title="Nothing recorded yet"
+              text="Each time staff open or change a record, it is listed here."
+            />
+          )}
+        </Loaded>
+      }
+    />
+  );
+}

@@ -1,0 +1,6 @@
+import type { Consultation } from '@stepwell/domain';
+
+export interface VisitSheetProps {
+  visit: Consultation;
+  onClose: () => void;
+}

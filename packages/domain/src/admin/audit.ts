@@ -1,0 +1,43 @@
+import { z } from 'zod';
+import { Id } from '../api/fields.ts';
+import { Instant } from '../time/instant.ts';
+
+export const AuditEntry = z.object({
+  id: z.string(),
+  at: Instant,
+  actorId: Id,
+  actorName: z.string().nullable(),
+  subjectId: Id.nullable(),
+  /** Null once the subject's account has been deleted. */
+  subjectName: z.string().nullable(),
+  /** A method and route pattern, or the name of an administrator's action. */
+  action: z.string(),
+  allowed: z.boolean(),
+});
+export type AuditEntry = z.infer<typeof AuditEntry>;
+
+/** The first pattern that matches the route names the part of the record. */
+const RECORD_PARTS: [RegExp, string][] = [
+  [/prescri/, 'prescriptions'],
+  [/history/, 'medical history'],
+  [/drafts/, 'drafts'],
+  [/plan/, 'plans'],
+  [/reviews/, 'reviews'],
+  [/consultations/, 'consultations'],
+  [/threads/, 'messages'],
+  [/flag/, 'flags'],
+  [/summary/, 'treatment summary'],
+  [/doses/, 'doses'],
+  [/diary/, 'diary comments'],
+  [/receipts/, 'check-in receipts'],
+  [/logs/, 'logs'],
+  [/caseload/, 'the Caseload'],
+];
+
+/** Turns "GET /members/:id/doses" into "Viewed doses". */
+export function describeAuditAction(action: string): string {
+  const [, method, path = ''] = /^([A-Z]+) (\/.*)$/.exec(action) ?? [];
+  if (!method) return action;
+  const part = RECORD_PARTS.find(([pattern]) => pattern.test(path))?.[1] ?? 'record';
+  return `${method === 'GET' ? 'Viewed' : 'Updated'} ${part}`;
+}
