@@ -12,5 +12,7 @@ export default {
   tsconfig: 'apps/server/tsconfig.json',
   external: id =>
     !isAbsolute(id) && libraries.some(name => id === name || id.startsWith(`${name}/`)),
+  // Copies the PDF fonts that the server refers to with `new URL(path, import.meta.url)`.
+  experimental: { resolveNewUrlToAsset: true },
   output: { dir: 'dist/server', format: 'esm', sourcemap: true, keepNames: true, cleanDir: true },
 };

@@ -1,4 +1,5 @@
 import { LOG_TYPES } from '@stepwell/domain';
+import { Sessions } from '@stepwell/server';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { flagsOf } from '../scenes/caseload.ts';
@@ -51,6 +52,9 @@ const cases = operations.flatMap(expandLogTypes);
 
 /** A full record for each case, because valid requests change or delete what they name. */
 async function createFixture({ path, roles }) {
+  // Staff accounts created by an earlier case must not be assigned the new member.
+  await clinic.db
+    .sql`update users set takes_new_members = id in (${clinic.doctor.id}, ${clinic.coach.id})`;
   const member = await clinic.addMember();
   const { agent, nextVisit } = await fillRecord(clinic, member);
   const spareDoctor = await clinic.addUser({ role: 'doctor' });
@@ -110,6 +114,9 @@ function createBodyArbitrary(bodySchema, context) {
   return fc.oneof({ arbitrary: jsonBody, weight: 12 }, { arbitrary: rawBodyArbitrary, weight: 1 });
 }
 
+// A new token for each request, because some routes revoke theirs.
+const createToken = caller => clinic.server.get(Sessions).start(clinic.db, caller);
+
 const isClearResponse = ({ status, json }) =>
   status < 300 || (status < 500 && !!json?.code && !!json.detail);
 
@@ -134,7 +141,7 @@ it.each(cases)(
       unbiased: true,
     })) {
       const headers = {
-        authorization: `Bearer ${await caller.token()}`,
+        authorization: `Bearer ${await createToken(caller)}`,
         ...(body !== undefined && { 'content-type': 'application/json' }),
       };
       const response = await clinic.transport({ method: testCase.method, url, body, headers });

@@ -2,10 +2,11 @@ import { resolve } from 'node:path';
 
 const rootDir = resolve(import.meta.dirname, '../..');
 
-const onPlatform = platform => ({
+const createProject = platform => ({
   displayName: platform,
   rootDir,
   roots: ['<rootDir>/test/native'],
+  globals: { SAMPLE_CLINIC_URL: process.env.SAMPLE_CLINIC_URL },
   preset: '@react-native/jest-preset',
   haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
   resolver: 'react-native-reanimated/jest/resolver',
@@ -22,8 +23,7 @@ const onPlatform = platform => ({
 
 export default {
   rootDir,
-  globalSetup: '<rootDir>/test/native/startSampleClinic.js',
-  projects: ['ios', 'android'].map(onPlatform),
+  projects: ['ios', 'android'].map(createProject),
   maxWorkers: 1,
   testTimeout: 300_000,
 };

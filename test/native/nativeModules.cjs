@@ -1,6 +1,6 @@
 /* global jest */
 require('react-native-reanimated').setUpTests();
-require('@testing-library/react-native').configure({ asyncUtilTimeout: 30_000 });
+require('@testing-library/react-native').configure({ asyncUtilTimeout: 8_000 });
 
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
@@ -13,3 +13,11 @@ jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 jest.mock('react-native-localize', () => ({ getTimeZone: () => 'UTC' }));
+
+// The date picker looks these up on Android as soon as it is imported.
+Object.assign(require('react-native').NativeModules, {
+  RNCDatePicker: {},
+  RNCTimePicker: {},
+  RNCMaterialDatePicker: {},
+  RNCMaterialTimePicker: {},
+});

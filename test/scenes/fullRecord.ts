@@ -2,7 +2,9 @@ import { randomUUID } from 'node:crypto';
 import {
   authRoutes,
   draftRoutes,
+  HOUR_MS,
   planRoutes,
+  plusMs,
   progressReviewRoutes,
   supportRoutes,
   treatmentRoutes,
@@ -27,16 +29,17 @@ export const WEIGHT_KG = 93.4567;
 
 async function addLogs(clinic, member) {
   const date = clinic.today();
+  const now = clinic.clock.now();
   const note = HEALTH_MARKER;
   await member.log('weight', date, { date, weightKg: WEIGHT_KG, note });
   await member.log('symptom', 'vomiting', { date, symptom: 'vomiting', severity: 'severe', note });
   await member.log('supply', 'supply', { date, note });
   await member.log('reminder', 'water', { kind: 'water', time: '10:00', enabled: true });
-  await member.log('acknowledgement', 'prescription:1', { seenAt: clinic.clock.now() });
+  await member.log('acknowledgement', 'prescription:1', { seenAt: now });
   await member.log('food', 'hotpot', A_FOOD);
   await member.log('measurement', 'waist', { date, waistCm: 101 });
   await member.log('water', 'glass', { date, ml: 250 });
-  await member.log('sleep', 'night', { start: `${date}T00:00:00Z`, end: `${date}T06:00:00Z` });
+  await member.log('sleep', 'night', { start: plusMs(now, -7 * HOUR_MS), end: now });
   await member.log('activity', 'walk', { date, type: 'walking', minutes: 30, steps: 4000 });
   await logMeal(member, { date });
   await takeDose(clinic, member);

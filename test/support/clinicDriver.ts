@@ -92,10 +92,15 @@ export class ClinicDriver {
       displayName: `A ${user.role}`,
       takesNewMembers: false,
     };
-    const { id, role, email, displayName } = await this.server
-      .get(Users)
-      .create(this.db, { ...defaults, ...user });
+    return this.actAs(await this.server.get(Users).create(this.db, { ...defaults, ...user }));
+  }
 
+  actAs({
+    id,
+    role,
+    email,
+    displayName,
+  }: Pick<Person, 'id' | 'role' | 'email' | 'displayName'>): Person {
     let session: { since: Instant; token: Promise<string> } | undefined;
     const token = (): Promise<string> => {
       const now = this.clock.now();

@@ -1,9 +1,9 @@
 import { spawn } from 'node:child_process';
 import { createInterface } from 'node:readline';
 
-/** Runs `npm start` on an in-memory database until this process ends. Gives its address. */
+/** Runs `npm start` on an in-memory database until this process exits. Resolves to its URL. */
 export async function startSampleClinic() {
-  const clinic = spawn('npm', ['start'], {
+  const child = spawn('npm', ['start'], {
     env: {
       ...process.env,
       PORT: '0',
@@ -12,25 +12,25 @@ export async function startSampleClinic() {
       NODE_ENV: 'production',
     },
     stdio: ['ignore', 'pipe', 'inherit'],
-    // As a group, so that the server ends with npm.
+    // A process group of its own, so that one signal ends both npm and the server.
     detached: true,
   });
-  for await (const line of createInterface(clinic.stdout)) {
+  for await (const line of createInterface(child.stdout)) {
     const url = /running at (\S+)/.exec(line)?.[1];
     if (!url) continue;
-    process.on('exit', () => process.kill(-clinic.pid));
+    process.on('exit', () => process.kill(-child.pid));
     process.on('SIGINT', () => process.exit(130));
-    clinic.stdout.unref();
-    clinic.unref();
+    child.stdout.unref();
+    child.unref();
     return url;
   }
-  throw new Error('`npm start` ended before it was ready.');
+  throw new Error('`npm start` exited before it printed its URL.');
 }
 
-/** The newest sign-in code that the sample clinic has sent to an address. */
-export async function sampleCode(url, email) {
-  const reply = await fetch(`${url}/dev/mail?to=${encodeURIComponent(email)}`, {
+/** The newest sign-in code that the sample clinic at `url` has sent to `email`. */
+export async function fetchSignInCode(url, email) {
+  const response = await fetch(`${url}/dev/mail?to=${encodeURIComponent(email)}`, {
     headers: { accept: 'application/json' },
   });
-  return (await reply.json()).flatMap(({ text }) => /\b\d{6}\b/.exec(text) ?? [])[0];
+  return (await response.json()).flatMap(({ text }) => /\b\d{6}\b/.exec(text) ?? [])[0];
 }

@@ -1,5 +1,5 @@
 import { resolve } from 'node:path';
-import { fileURLToPath, pathToFileURL } from 'node:url';
+import { pathToFileURL } from 'node:url';
 import { createServer, type Server } from '../createServer.ts';
 import { ServerLog } from '../platform/log.ts';
 import { smtpMailer } from '../platform/mail/smtpMailer.ts';
@@ -40,7 +40,7 @@ function exitInGoodOrder(server: Server): void {
 
 export async function serve(): Promise<void> {
   const settings = readSettings(process.env);
-  settings.WEB_DIR ??= fileURLToPath(new URL('../web', import.meta.url));
+  settings.WEB_DIR ??= resolve(import.meta.dirname, '../web');
   const server = await createServer(settings, await portsFor(settings));
   exitInGoodOrder(server);
   await server.listen(settings.PORT, settings.HOST);

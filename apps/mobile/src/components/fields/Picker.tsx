@@ -1,4 +1,4 @@
-import DateTimePicker, { type DateTimePickerEvent } from '@react-native-community/datetimepicker';
+import DateTimePicker from '@react-native-community/datetimepicker';
 import { formatDate } from '@stepwell/domain';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
@@ -30,9 +30,9 @@ export function Picker({ mode, label, value, onChange, error, min, max }: Picker
     if (Platform.OS === 'ios' && !value) report(picked);
     setOpen(!open);
   };
-  const onPicked = ({ type }: DateTimePickerEvent, date?: Date): void => {
+  const handleValueChange = (_event: unknown, date: Date): void => {
     if (Platform.OS === 'android') setOpen(false);
-    if (type === 'set' && date) report(date);
+    report(date);
   };
 
   return (
@@ -53,7 +53,8 @@ export function Picker({ mode, label, value, onChange, error, min, max }: Picker
           value={picked}
           minimumDate={min ? inUtc(min) : undefined}
           maximumDate={max ? inUtc(max) : undefined}
-          onChange={onPicked}
+          onValueChange={handleValueChange}
+          onDismiss={() => setOpen(false)}
         />
       )}
     </>

@@ -1,0 +1,27 @@
+/** The path pattern of every tab and screen that `role` can open. */
+export function listScreenPaths(features, role) {
+  return features
+    .flatMap(({ tabs = [], screens = [] }) => [...tabs, ...screens])
+    .filter(({ roles }) => roles.includes(role))
+    .map(({ path }) => path);
+}
+
+/** Replaces the parameters in `path` with values from a member's record. `getJson` calls as that member. */
+export async function fillPathParameters(path, getJson) {
+  const { userId, assignedDoctorId } = await getJson('/profile');
+  const getFirstId = async url => (await getJson(url)).items[0].id;
+  const getters = {
+    ':memberId': () => userId,
+    ':staffId': () => assignedDoctorId,
+    ':id': () => getFirstId(`/${path.split('/')[0]}`),
+    ':reviewId': () => getFirstId(`/members/${userId}/reviews`),
+    ':kind': () => (path.startsWith('chat') ? 'doctor' : 'care'),
+    ':version': () => 1,
+    ':slot': () => 'lunch',
+    ':tab': () => 'water',
+  };
+  const segments = path
+    .split('/')
+    .map(segment => (segment.startsWith(':') ? getters[segment]() : segment));
+  return (await Promise.all(segments)).join('/');
+}
