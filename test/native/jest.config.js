@@ -25,5 +25,7 @@ export default {
   rootDir,
   projects: ['ios', 'android'].map(createProject),
   maxWorkers: 1,
+  // React Query's garbage-collection timers outlive the tests by minutes.
+  forceExit: true,
   testTimeout: 300_000,
 };

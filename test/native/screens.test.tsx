@@ -18,7 +18,7 @@ const SHEET_BUTTONS = {
     ['schedule', 'Offer slots'],
     ['schedule', /^Confirm/],
     ['schedule', /^Decline/],
-    ['members/:memberId', /^Hold/],
+    ['members/:memberId/?tab=prescription', /^Hold/],
     ['members/:memberId/plans/:kind/draft', /Templates/],
     ['members/:memberId/messages', 'Saved replies'],
   ],

@@ -18,6 +18,10 @@ export function Launch(): ReactNode {
     [ports],
   );
   useEffect(open, [open]);
+  // Android can recreate the activity, and with it this tree, while the JavaScript runtime lives on.
+  useEffect(() => (auth instanceof Auth ? () => auth.closeSession() : undefined), [auth]);
+  // A shared file has to outlive its share sheet, so the next launch deletes it.
+  useEffect(() => void ports.files.clear().catch(() => undefined), [ports]);
 
   const reset = async (): Promise<void> => {
     const text =

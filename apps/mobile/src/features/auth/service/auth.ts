@@ -70,6 +70,11 @@ export class Auth {
     await this.forget(session.account);
   }
 
+  /** Stops the socket and the sync engine, and keeps the token. */
+  closeSession(): void {
+    this.state.getState().session?.close();
+  }
+
   private begin(account: Account, token: string): void {
     const onRefused = (code: string): void => {
       if (this.state.getState().session !== session) return;
