@@ -1,8 +1,6 @@
 import { defineConfig } from 'vitest/config';
 import { onDatabase } from '../../vitest.config.js';
 
-if (!process.env.TEST_DATABASE_URL) throw new Error('The fault tests need TEST_DATABASE_URL.');
-
 const { test } = onDatabase(
   'faults',
   'postgres',

@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import pg from 'pg';
 
-export const POSTGRES_URL = process.env.TEST_DATABASE_URL;
+const POSTGRES_URL = process.env.TEST_DATABASE_URL;
 
 async function administer(sql) {
+  if (!POSTGRES_URL)
+    throw new Error('TEST_DATABASE_URL is not set. These tests need a PostgreSQL server.');
   const client = new pg.Client(POSTGRES_URL);
   await client.connect();
   await client.query(sql).finally(() => client.end());

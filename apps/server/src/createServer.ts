@@ -2,7 +2,7 @@ import 'reflect-metadata';
 import { NestFactory } from '@nestjs/core';
 import type { NestFastifyApplication } from '@nestjs/platform-fastify';
 import { AppModule } from './app.module.ts';
-import { httpAdapter, protect } from './platform/http/fastify.ts';
+import { addSecurityHeaders, httpAdapter } from './platform/http/fastify.ts';
 import { serveOpenApi } from './platform/http/openApi.ts';
 import { serveWebApp } from './platform/http/webApp.ts';
 import { ServerLog } from './platform/log.ts';
@@ -25,7 +25,7 @@ export async function createServer(settings: Settings, ports: Ports): Promise<Se
     .getHttpAdapter()
     .getInstance()
     .addHook('onClose', () => server.get(Changes).flushPending());
-  await protect(server, settings);
+  addSecurityHeaders(server, settings);
   serveOpenApi(server);
   if (settings.WEB_DIR) await serveWebApp(server, settings.WEB_DIR);
   return server;

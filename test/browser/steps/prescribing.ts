@@ -1,4 +1,4 @@
-export async function tickWarnings(app) {
+async function tickWarnings(app) {
   await app.text(/from (the dose of )?\w+day \d+/).waitFor();
   const warnings = app.page.getByRole('group', { name: 'Warnings' }).getByRole('checkbox');
   for (const warning of await warnings.all()) await warning.check();

@@ -13,7 +13,10 @@ interface Shape {
 }
 
 interface Statements {
-  /** Member, changes as JSON, their count, now, the latest date among them, when to assess. */
+  /**
+   * Member, changes as JSON, their count, now, the latest date among them, when to assess, and
+   * each change's `day` and `fingerprint` as JSON.
+   */
   upsert: string;
   /** Member, ids. */
   byIds: string;
@@ -63,9 +66,12 @@ function upsert({ table, columns, record }: Shape): string {
     select $1, id, base + row_number() over (), least("editedAt", $4), deleted, fingerprint, day,
       case when "editedAt" > $4 then array[fingerprint] else '{}' end,
       ${columns.map(({ field }) => `"${field}"`).join(', ')}
-    from counter, json_to_recordset($2) as change (
-      id text, "editedAt" timestamptz, deleted boolean, fingerprint text, day date,
-      ${columns.map(({ field, sqlType }) => `"${field}" ${sqlType}`).join(', ')})
+    from counter, rows from (
+      json_to_recordset($2) as (
+        id text, "editedAt" timestamptz, deleted boolean,
+        ${columns.map(({ field, sqlType }) => `"${field}" ${sqlType}`).join(', ')}),
+      json_to_recordset($7) as (day date, fingerprint text)
+    ) as change
     on conflict (member_id, id) do update
     set ${replaced.map(name => `${name} = excluded.${name}`).join(', ')},
       clamped = stored.clamped || excluded.clamped,

@@ -124,23 +124,24 @@ export class LogWriter {
     { db, memberId, moment, type }: Write,
     records: LogRecord[],
   ): Promise<LogRecord[]> {
-    const changes = records.map(record => ({
-      ...record,
+    const recordsJson = records.map(record => JSON.stringify(record));
+    const derived = records.map((record, index) => ({
       day: dateOfLog(record, moment.timeZone),
-      fingerprint: hash('sha256', JSON.stringify(record), 'base64url').slice(0, 12),
+      fingerprint: hash('sha256', recordsJson[index] ?? '', 'base64url').slice(0, 12),
     }));
-    const lastDate = changes
+    const lastDate = derived
       .flatMap(({ day }) => (day && day <= moment.today ? day : []))
       .sort()
       .at(-1);
     const assessAt = LOG_TABLES[type].assessed ? moment.now : null;
     return db.query(this.statements.of[type].upsert, [
       memberId,
-      JSON.stringify(changes),
-      changes.length,
+      `[${recordsJson.join()}]`,
+      records.length,
       moment.now,
       lastDate,
       assessAt,
+      JSON.stringify(derived),
     ]);
   }
 }

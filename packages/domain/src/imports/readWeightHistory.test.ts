@@ -85,6 +85,8 @@ it.each([
   ['no header', '2026-03-16,82.5 kg'],
   ['an unquoted decimal comma', 'Date,Weight (kg)\n2026-03-16,82,5'],
   ['a spreadsheet’s day number', 'Date,kg\n46097,82.5'],
+  ['scientific notation', 'Date,kg\n2026-03-16,8.25E+01'],
+  ['full-width digits', 'Date,kg\n2026-03-16,８２.５'],
   ['a Unix time', 'timestamp,weight_kg\n1773655200,82.5'],
   [
     'a goal before the weight',

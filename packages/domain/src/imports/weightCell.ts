@@ -33,10 +33,11 @@ export function isBlank(cell: string): boolean {
   return /^([-–—?]*|null|none|nan|#?n\/?a)$/i.test(cell);
 }
 
-/** Reads "82,5", "203.4 lbs" or "15st 10". */
+/** Reads "82,5", "8.25E+01", "203.4 lbs" or "15st 10". */
 export function kgIn(cell: string, unit: FileUnit): number | undefined {
+  const plainCell = /^[\d.]+e[+-]?\d+$/i.test(cell) ? String(Number(cell)) : cell;
   const [, first = '', second] =
-    /^([\d.,]+(?:\s\d{3})*)[a-z.:\s-]*(?:([\d.,]+)[a-z.\s]*)?$/i.exec(cell) ?? [];
+    /^([\d.,]+(?:\s\d{3})*)[a-z.:\s-]*(?:([\d.,]+)[a-z.\s]*)?$/i.exec(plainCell) ?? [];
   const amount = readNumber(first, { thousands: unit === 'g' });
   const pounds = second === undefined ? 0 : readNumber(second);
   if (

@@ -33,7 +33,9 @@ function parse(text: string, delimiter: string, preview = 0): string[][] {
   if (unclosed && !preview)
     throw unreadable(`Row ${(unclosed.row ?? 0) + 1} opens a quotation mark that is never closed.`);
   return data.map(row =>
-    row.slice(0, COLUMNS_SEARCHED).map(cell => cell.trim().slice(0, LONGEST_CELL)),
+    row
+      .slice(0, COLUMNS_SEARCHED)
+      .map(cell => cell.trim().slice(0, LONGEST_CELL).normalize('NFKC')),
   );
 }
 

@@ -57,7 +57,7 @@ export function weightTrend(weights: readonly WeighIn[]): WeighIn[] {
 }
 
 /** The trend at the entry nearest to a date, if there is one within a week of it. */
-export function trendNear(weights: readonly WeighIn[], date: PlainDate): WeighIn | undefined {
+function trendNear(weights: readonly WeighIn[], date: PlainDate): WeighIn | undefined {
   const [from, to] = [
     plusDays(date, -NEAR_DAYS - REACH_DAYS),
     plusDays(date, NEAR_DAYS + REACH_DAYS),

@@ -5,7 +5,7 @@ import { doseText, intervalText, type Prescription } from './prescription.ts';
 import type { ProposedOrder } from './proposal.ts';
 
 /** "Zero point two five milligrams": digit by digit, so that 0.25 cannot be heard as twenty-five. */
-export function amountInWords(doseMg: number): string {
+function amountInWords(doseMg: number): string {
   const [whole = '', fraction] = String(doseMg).split('.');
   const decimals = fraction ? ['point', ...[...fraction].map(digit => toCardinal(digit))] : [];
   const words = [toCardinal(whole), ...decimals, doseMg === 1 ? 'milligram' : 'milligrams'].join(

@@ -6,7 +6,7 @@ import type { Profile, ProfileEdit, ProfileFields, ProfileInput } from './profil
 const ADULT_AGE = 18;
 const HISTORY_KEPT = 200;
 
-export const ADULTS_ONLY = `Stepwell is for adults aged ${ADULT_AGE} and over.`;
+const ADULTS_ONLY = `Stepwell is for adults aged ${ADULT_AGE} and over.`;
 
 /** The part of a profile that follows from what the member has entered. */
 export type OwnProfile = ProfileFields & Pick<Profile, 'joinedOn' | 'goals' | 'zones'>;

@@ -14,7 +14,7 @@ const { builtins, getTypeParser, setTypeParser } = pg.types;
 const parseTimestamp = getTypeParser(builtins.TIMESTAMPTZ) as (text: string) => Date;
 // By default `pg` reads a date as local midnight, which shifts it by a day in some zones.
 setTypeParser(builtins.DATE, text => text);
-setTypeParser(builtins.TIMESTAMPTZ, text => new Date(parseTimestamp(text)).toISOString());
+setTypeParser(builtins.TIMESTAMPTZ, text => parseTimestamp(text).toISOString());
 setTypeParser(builtins.INT8, Number);
 
 export async function connectionOptions(settings: Settings): Promise<DataSourceOptions> {

@@ -1,8 +1,14 @@
-import type { PoolClient } from 'pg';
-import type { EntityManager } from 'typeorm';
+import type { Pool, PoolClient } from 'pg';
+import type { Driver, EntityManager } from 'typeorm';
 import { camelCase } from './naming.ts';
 
-const statementNames = new Map<string, string>();
+interface Statement {
+  name: string;
+  /** The result's column names in camelCase, known after the first execution. */
+  keys?: string[];
+}
+
+const statementsByText = new Map<string, Statement>();
 
 /** The database, or one transaction on it. Code that takes one as `db` works in either. */
 export class Database {
@@ -36,24 +42,27 @@ export class Database {
 
   /** Each distinct `text` is prepared once a connection, so it must never contain a value. */
   async query<Row = never>(text: string, values: unknown[]): Promise<Row[]> {
-    if (!statementNames.has(text)) statementNames.set(text, `s${statementNames.size}`);
-    const runner = this.manager.queryRunner ?? this.manager.dataSource.createQueryRunner();
-    try {
-      const client = (await runner.connect()) as PoolClient;
-      const { fields, rows } = await client.query<unknown[]>({
-        name: statementNames.get(text),
-        text,
-        values,
-        rowMode: 'array',
-      });
-      const keys = fields.map(({ name }) => camelCase(name));
-      return rows.map(cells => {
-        const row: Record<string, unknown> = {};
-        keys.forEach((key, index) => (row[key] = cells[index]));
-        return row as Row;
-      });
-    } finally {
-      if (!this.manager.queryRunner) await runner.release();
-    }
+    const statement = statementsByText.get(text) ?? { name: `s${statementsByText.size}` };
+    statementsByText.set(text, statement);
+
+    const client = await this.getClient();
+    const { fields, rows } = await client.query<unknown[]>({
+      name: statement.name,
+      text,
+      values,
+      rowMode: 'array',
+    });
+    const keys = (statement.keys ??= fields.map(({ name }) => camelCase(name)));
+    return rows.map(cells => {
+      const row: Record<string, unknown> = {};
+      keys.forEach((key, index) => (row[key] = cells[index]));
+      return row as Row;
+    });
+  }
+
+  /** The transaction's connection, or outside one the driver's pool. */
+  private getClient(): Promise<PoolClient> | Pool {
+    const { queryRunner, dataSource } = this.manager;
+    return queryRunner?.connect() ?? (dataSource.driver as Driver & { master: Pool }).master;
   }
 }

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import helmet from '@fastify/helmet';
 import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
 import { Problem } from '@stepwell/domain';
 import type { FastifyReply, FastifyRequest } from 'fastify';
+import helmet from 'helmet';
 import type { ServerLog } from '../log.ts';
 import type { Settings } from '../settings.ts';
 import { sendProblem } from './problem.filter.ts';
@@ -49,11 +49,9 @@ export function httpAdapter(settings: Settings, log: ServerLog): FastifyAdapter 
   return adapter;
 }
 
-export async function protect(
-  server: NestFastifyApplication,
-  { PUBLIC_URL }: Settings,
-): Promise<void> {
-  await server.register(helmet, {
+export function addSecurityHeaders(server: NestFastifyApplication, { PUBLIC_URL }: Settings): void {
+  // Built once here: @fastify/helmet would parse these options again on every request.
+  const setHeaders = helmet({
     frameguard: { action: 'deny' },
     contentSecurityPolicy: {
       directives: {
@@ -66,4 +64,10 @@ export async function protect(
       },
     },
   });
+  server
+    .getHttpAdapter()
+    .getInstance()
+    .addHook('onRequest', (request, reply, done) =>
+      setHeaders(request.raw, reply.raw, () => done()),
+    );
 }

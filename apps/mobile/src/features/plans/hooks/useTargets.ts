@@ -3,7 +3,7 @@ import { useCallback } from 'react';
 import { useRead } from '../../../hooks/index.ts';
 
 /** For judging several days, each by its own targets. */
-export function useTargetsByDate(memberId: string): (date: PlainDate) => PlanTargets | undefined {
+function useTargetsByDate(memberId: string): (date: PlainDate) => PlanTargets | undefined {
   const versions = useRead(planRoutes.carePlans, { params: { id: memberId } }).data?.items;
   return useCallback(date => targetsOn(versions ?? [], date), [versions]);
 }
