@@ -5,6 +5,7 @@ export default {
   },
   workspaces: {
     '.': {
+      jest: { config: 'test/native/jest.config.js' },
       ignoreBinaries: ['psql'],
       // test/native renders apps/mobile, and must use that workspace's copies of these.
       ignoreDependencies: [
@@ -19,7 +20,6 @@ export default {
         'dev/ports/*.ts',
         '{bench,dev}/rolldown.config.js',
         'test/**/*.{test,table,config}.{js,ts,tsx}',
-        'test/faults/buildServer.ts',
         'test/native/nativeModules.cjs',
         'test/ports/browser.ts',
         'test/support/setUp*.ts',
