@@ -20,7 +20,6 @@ export default {
         'dev/ports/*.ts',
         '{bench,dev}/rolldown.config.js',
         'test/**/*.{test,table,config}.{js,ts,tsx}',
-        'test/native/nativeModules.cjs',
         'test/ports/browser.ts',
         'test/support/setUp*.ts',
       ],

@@ -1,6 +1,7 @@
 import { describe, it } from 'vitest';
 import { A_LINK, aConsultation, consultationsOf } from '../scenes/consultations.ts';
 import { expect, startBrowserClinic } from '../support/browser.ts';
+import { SMALL_PHONE } from '../support/screens.js';
 import { downloadFile } from './steps/files.ts';
 import { remindersOf } from './steps/reminders.ts';
 
@@ -113,4 +114,12 @@ it('adds a confirmed visit to the calendar with a stable UID', async () => {
   await app.row('Video consultation').click();
   const { content } = await downloadFile(app, app.button('Add to calendar'));
   expect(content).toContain(`UID:${calendarId}`);
+});
+
+it('scrolls a small phone to the field that stopped the request', async () => {
+  const app = await clinic.open(await clinic.addMember(), { viewport: SMALL_PHONE });
+  await openBooking(app);
+  await app.radio(/^\d\d:\d\d$/).click();
+  await app.tap(/^Request /);
+  await expect(app.text('Choose a reason.')).toBeInViewport();
 });

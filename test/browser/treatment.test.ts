@@ -1,3 +1,4 @@
+import { plusDays } from '@stepwell/domain';
 import { beforeEach, it } from 'vitest';
 import { prescribe } from '../scenes/prescribing.ts';
 import { dosesOf, reportSymptom, takeDose } from '../scenes/treatment.ts';
@@ -175,4 +176,22 @@ it('gives the numbers offline, and tells not sent, sent and seen by the doctor a
   await app.tap('Delete');
   await expect(doctor.text('Mild headache')).toBeHidden();
   for (const device of [app, doctor]) expect(await device.accessibilityFaults()).toEqual([]);
+});
+
+it('asks which dose is meant when one is logged the day before it is due', async () => {
+  const member = await clinic.addMember();
+  const { firstDoseOn } = await prescribe(clinic, member);
+  await takeDose(clinic, member);
+  await clinic.travelTo(`${plusDays(firstDoseOn, 6)}T09:00:00Z`);
+  const app = await clinic.open(member);
+  await app.tab('Treatment').click();
+  await app.tap('Log dose');
+  await app.tap('Save dose');
+  await expect(app.text('Is this an extra dose, or your next one taken early?')).toBeVisible();
+
+  await app.radio(/^Due tomorrow/).click();
+  await app.tap('Save dose');
+  await expect
+    .poll(async () => (await dosesOf(member)).map(({ status }) => status))
+    .toEqual(['taken', 'taken', 'due']);
 });

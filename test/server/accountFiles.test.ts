@@ -71,6 +71,22 @@ describe('the treatment summary', () => {
     expect((await readSummary(member)).text).not.toContain(STAFF_MARKER);
   });
 
+  it('lists only the prescription in force as active', async () => {
+    const steppedUpMember = await clinic.addMember();
+    await prescribe(clinic, steppedUpMember);
+    clinic.clock.advance(28 * DAY_MS);
+    await prescribe(clinic, steppedUpMember, { doseMg: 0.5 });
+    expect((await readSummary(steppedUpMember)).text).toMatch(
+      /0\.5 mg every 7 days Active.*0\.25 mg every 7 days Replaced/,
+    );
+  });
+
+  it('mentions a GLP-1 that the member reported at onboarding', async () => {
+    expect((await readSummary(await clinic.addMember({ onGlp1: true }))).text).toContain(
+      'reports a current GLP-1',
+    );
+  });
+
   it('fits a long record on two pages', async () => {
     const longTermMember = await clinic.addMember();
     await publishCarePlan(clinic.doctor, longTermMember, { text: 'Keep going.\n'.repeat(1000) });

@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { View, type ViewProps, type ViewStyle } from 'react-native';
 import { type Space, space, useColors } from '../theme/index.ts';
 
 export interface LayoutProps extends ViewProps {
+  ref?: Ref<View>;
   gap?: Space;
   align?: ViewStyle['alignItems'];
   justify?: ViewStyle['justifyContent'];

@@ -11,6 +11,7 @@ import {
   useForm,
 } from 'react-hook-form';
 import type { z } from 'zod';
+import { create } from 'zustand';
 import { messageOf } from '../services/http.ts';
 
 /** What every field component takes. */
@@ -32,6 +33,9 @@ export interface SchemaForm<Typed extends FieldValues> {
   /** A failure that belongs to no field. */
   error?: string;
 }
+
+/** Counts the finished submits of all forms, so that fields can react without a prop. */
+export const useSubmitCount = create(() => 0);
 
 /** A form on a zod schema. If `onValid` throws, the reason shows at its field and the text stays. */
 export function useSchemaForm<Typed extends FieldValues, Valid>(
@@ -85,7 +89,10 @@ export function useSchemaForm<Typed extends FieldValues, Valid>(
       busy.current = true;
       void form
         .handleSubmit(attempt)()
-        .finally(() => (busy.current = false));
+        .finally(() => {
+          busy.current = false;
+          useSubmitCount.setState(count => count + 1);
+        });
     },
   };
 }

@@ -15,9 +15,13 @@ export const VisitMode = z.enum(['video', 'phone'], 'Choose video or phone.');
 export type VisitMode = z.infer<typeof VisitMode>;
 export const VISIT_MODE_NAMES: Record<VisitMode, string> = { video: 'Video', phone: 'Phone' };
 
-export const VisitTopic = z.enum(['progress', 'side_effects', 'question'], 'Choose a reason.');
+export const VisitTopic = z.enum(
+  ['starting', 'progress', 'side_effects', 'question'],
+  'Choose a reason.',
+);
 export type VisitTopic = z.infer<typeof VisitTopic>;
 export const VISIT_TOPIC_NAMES: Record<VisitTopic, string> = {
+  starting: 'Starting treatment',
   progress: 'Progress review',
   side_effects: 'Side effects',
   question: 'A question',

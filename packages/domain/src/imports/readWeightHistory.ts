@@ -1,5 +1,5 @@
 import { sort } from 'd3-array';
-import { WEIGHT_LIMITS_KG, WeightKg } from '../profile/index.ts';
+import { WeightKg } from '../profile/index.ts';
 import type { WeighIn } from '../weight/logs.ts';
 import {
   checkImportSize,
@@ -10,7 +10,7 @@ import {
 } from './answers.ts';
 import { localMoment, plainDateOf } from './dateCell.ts';
 import { dateOrderOf, personOf, unitOf } from './questions.ts';
-import { kgIn } from './weightCell.ts';
+import { formatWeightLimits, kgIn } from './weightCell.ts';
 import { type WeightRow, weightRowsIn } from './weightRows.ts';
 
 export interface WeightHistory {
@@ -32,7 +32,7 @@ function weighInOf(
   const weightKg = kgIn(row.weightText, row.unit ?? unit);
   if (weightKg === undefined) return `“${row.weightText}” is not a weight.`;
   if (!WeightKg.safeParse(weightKg).success)
-    return `${row.weightText} is outside ${WEIGHT_LIMITS_KG.min}–${WEIGHT_LIMITS_KG.max} kg.`;
+    return `${row.weightText} is outside ${formatWeightLimits(row.unit ?? unit)}.`;
   const moment = localMoment(date, row.clock, timeZone);
   return today && moment.date > today
     ? `${row.dateText} is in the future.`

@@ -1,4 +1,5 @@
 import { KG_PER_LB, readNumber, roundTo } from '../numbers/index.ts';
+import { WEIGHT_LIMITS_KG } from '../profile/profile.ts';
 import type { FileUnit } from './answers.ts';
 
 const LB_PER_STONE = 14;
@@ -48,4 +49,10 @@ export function kgIn(cell: string, unit: FileUnit): number | undefined {
   )
     return undefined;
   return roundTo(amount * KG_PER[unit] + pounds * KG_PER_LB, 2);
+}
+
+/** "30–300 kg" or "66.1–661.4 lb" */
+export function formatWeightLimits(unit: FileUnit): string {
+  const { min, max } = WEIGHT_LIMITS_KG;
+  return `${[min, max].map(kg => roundTo(kg / KG_PER[unit], 1)).join('–')} ${unit}`;
 }

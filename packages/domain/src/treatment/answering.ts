@@ -74,3 +74,10 @@ export function justMissed(doses: readonly Dose[], moment: Moment): Dose | undef
   const lastTakenAt = takenDoses(doses).at(-1)?.takenAt ?? '';
   return dose?.status === 'missed' && lastTakenAt < dose.dueAt ? dose : undefined;
 }
+
+/** Whether `takenAt` could be either an extra for `dose` or the next dose taken early. */
+export function isAnswerAmbiguous(dose: Dose, doses: readonly Dose[], takenAt: Instant): boolean {
+  const next = doses.find(({ status, dueAt }) => status === 'due' && dueAt > takenAt);
+  if (dose.status !== 'taken' || !next) return false;
+  return msBetween(takenAt, next.dueAt) < msBetween(dose.dueAt, takenAt);
+}

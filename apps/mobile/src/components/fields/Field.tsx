@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { radius, size, space, themedStyles } from '../../theme/index.ts';
 import { Column, Row } from '../Layout.tsx';
+import { useScrollToError } from '../screen/FormScrollView.tsx';
 import { Text } from '../Text.tsx';
 
 export interface FieldProps {
@@ -26,7 +27,7 @@ export function Field({
   children,
 }: FieldProps & { children: ReactNode }): ReactNode {
   return (
-    <Column gap="sm" grow={grow}>
+    <Column ref={useScrollToError(error)} collapsable={false} gap="sm" grow={grow}>
       {!hideLabel && (
         <Row>
           <Text variant="label" grow>

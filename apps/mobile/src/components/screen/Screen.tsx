@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { FlatList, ScrollView, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { space } from '../../theme/index.ts';
 import { Column } from '../Layout.tsx';
+import { FormScrollView } from './FormScrollView.tsx';
 import { type FrameProps, ScreenFrame, useContentStyle } from './ScreenFrame.tsx';
 
 /** A scrolling page. */
@@ -9,13 +10,9 @@ export function Screen({ children, ...frame }: FrameProps): ReactNode {
   const content = useContentStyle(!!frame.footer);
   return (
     <ScreenFrame {...frame}>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[content, styles.spaced]}
-        tabIndex={0}
-      >
+      <FormScrollView contentContainerStyle={[content, styles.spaced]} tabIndex={0}>
         {children}
-      </ScrollView>
+      </FormScrollView>
     </ScreenFrame>
   );
 }

@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, size, space, themedStyles, useIsWide } from '../../theme/index.ts';
@@ -9,6 +9,7 @@ import { Overlays } from '../feedback/Overlays.tsx';
 import { confirmDiscard } from '../feedback/overlayStore.ts';
 import { Column, Row } from '../Layout.tsx';
 import { Text } from '../Text.tsx';
+import { FormScrollView } from './FormScrollView.tsx';
 
 interface SheetProps {
   title: string;
@@ -76,12 +77,9 @@ export function Sheet({
             </Column>
             <IconButton icon={X} label="Close" onPress={close} />
           </Row>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.part, styles.body]}
-          >
+          <FormScrollView contentContainerStyle={[styles.part, styles.body]}>
             {children}
-          </ScrollView>
+          </FormScrollView>
           {!!footer && (
             <Column gap="sm" style={styles.part}>
               {footer}

@@ -40,10 +40,14 @@ function drawDoseSteps({ pdf, top, x }: Plot, { prescriptions, moment }: CareRec
   });
 }
 
-function drawWeights({ pdf, top, x }: Plot, { profile, weights }: CareRecord): void {
-  const { units, joinedOn } = profile;
+function drawWeights(
+  { pdf, top, x }: Plot,
+  { profile, weights }: CareRecord,
+  firstDate: PlainDate,
+): void {
+  const { units } = profile;
   const points = weights
-    .filter(({ date }) => date >= joinedOn)
+    .filter(({ date }) => date >= firstDate)
     .map(({ date, weightKg }) => ({ date, weight: fromKg(weightKg, units) }));
   const [least = fromKg(profile.startWeightKg, units), most = least] = extent(
     points,
@@ -88,13 +92,13 @@ function drawLanes({ pdf, top, x }: Plot, { profile, doses, symptoms }: CareReco
 /** From joining until today: weight over the dose steps, with doses and side effects beneath. */
 export function drawTimeline(pdf: Pdf, record: CareRecord): void {
   drawHeading(pdf, 'Timeline');
-  const first = dayNumber(record.profile.joinedOn);
-  const last = Math.max(dayNumber(record.moment.today), first + FEWEST_DAYS);
+  const last = dayNumber(record.moment.today);
+  const first = Math.min(dayNumber(record.profile.joinedOn), last - FEWEST_DAYS);
   const scale = scaleLinear([first, last], [LEFT, RIGHT]).clamp(true);
   const plot = { pdf, top: pdf.y, x: (date: PlainDate) => scale(dayNumber(date)) };
 
   drawDoseSteps(plot, record);
-  drawWeights(plot, record);
+  drawWeights(plot, record, dateOfDayNumber(first));
   const axis = drawLanes(plot, record) + 8;
   pdf.moveTo(LEFT, axis).lineTo(RIGHT, axis).lineWidth(0.5).stroke(INK.muted);
   for (const day of range(first, last, Math.ceil((last - first) / DATE_LABELS))) {

@@ -81,12 +81,15 @@ function versionText(version: Prescription, when: 'since' | 'from'): string {
 }
 
 /** What a clinician needs before anything else, as pairs of a label and a text. */
-export function treatmentNow({ prescriptions, doses, moment }: CareRecord): string[][] {
+export function treatmentNow({ profile, prescriptions, doses, moment }: CareRecord): string[][] {
   const current = prescriptionAt(prescriptions, moment.now);
   const newest = prescriptions.at(-1);
   const last = takenDoses(doses).at(-1);
   return [
     ['Prescription', current ? versionText(current, 'since') : 'None from this clinic'],
+    ...(!newest && profile.onGlp1
+      ? [['Unconfirmed', 'The member reports a current GLP-1 prescription from elsewhere']]
+      : []),
     ...(newest && newest !== current ? [['Yet to start', versionText(newest, 'from')]] : []),
     [
       'Last dose taken',

@@ -13,7 +13,9 @@ import {
   pastDoses,
   PLAN_NAMES,
   type PlanVersion,
+  type Prescription,
   PRESCRIPTION_STATUS_NAMES,
+  prescriptionAt,
   SCREENING,
   Severity,
   SEVERITY_NAMES,
@@ -60,10 +62,16 @@ function listed<Item>(
   };
 }
 
-function prescriptionsSection({ prescriptions, doses }: CareRecord, room: Room): Section {
+function prescriptionsSection({ prescriptions, doses, moment }: CareRecord, room: Room): Section {
+  const current = prescriptionAt(prescriptions, moment.now);
+  const formatStatus = (version: Prescription): string => {
+    if (version.status !== 'active' || version === current)
+      return PRESCRIPTION_STATUS_NAMES[version.status];
+    return version.effectiveAt > moment.now ? 'To start' : 'Replaced';
+  };
   return {
     title: 'Prescriptions',
-    columns: { From: 62, Medicine: 135, Status: 42, Taken: 58, Prescriber: 85, Reason: '*' },
+    columns: { From: 62, Medicine: 135, Status: 50, Taken: 50, Prescriber: 85, Reason: '*' },
     ...listed(standingVersions(prescriptions).toReversed(), room, 'prescription', version => {
       const { taken, outOf } = doseTally(doses.filter(dose => dose.prescriptionId === version.id));
       return [

@@ -1,4 +1,4 @@
-import { type Challenge, DisplayName } from '@stepwell/domain';
+import { type Challenge, DisplayName, firstName } from '@stepwell/domain';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { Button, FailureBanner, Sheet, TextField } from '../../../components/index.ts';
@@ -17,7 +17,7 @@ export function JoinSheet({
   const { id, title, joined, joinedAs } = challenge;
   const { displayName } = useProfile();
   const join = useJoinChallenge();
-  const form = useSchemaForm(Entrant, { displayName: joinedAs ?? displayName }, body =>
+  const form = useSchemaForm(Entrant, { displayName: joinedAs ?? firstName(displayName) }, body =>
     join.mutateAsync({ params: { id }, body }).then(onClose),
   );
   return (

@@ -1,7 +1,9 @@
-import { nextVisit } from '@stepwell/domain';
+import { isUpcomingVisit, nextVisit } from '@stepwell/domain';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import type { ReactNode } from 'react';
 import {
+  Banner,
   Card,
   LinkButton,
   Loaded,
@@ -13,12 +15,14 @@ import {
 import { useMoment } from '../../../hooks/index.ts';
 import { useNavigator } from '../../../navigation/index.ts';
 import { useOwnConsultations } from '../hooks/useConsultations.ts';
+import { useVisitWords } from '../hooks/useVisitWords.ts';
 import { BookingButton, JoinButton } from './VisitButtons.tsx';
 import { VisitHeading } from './VisitHeading.tsx';
 
 export function CareConsultation(): ReactNode {
   const navigator = useNavigator();
   const { now } = useMoment();
+  const words = useVisitWords();
   const book = (): void => navigator.navigate('BookConsultation');
   return (
     <Section
@@ -42,7 +46,12 @@ export function CareConsultation(): ReactNode {
                     ? 'Your doctor has offered you a time.'
                     : 'Nothing is booked. Meet your doctor by video or phone.'}
                 </Text>
-                <BookingButton text="Book a consultation" icon={CalendarPlus} small onPress={book} />
+                <BookingButton
+                  text="Book a consultation"
+                  icon={CalendarPlus}
+                  small
+                  onPress={book}
+                />
               </Card>
             );
           }
@@ -54,6 +63,18 @@ export function CareConsultation(): ReactNode {
               >
                 <VisitHeading visit={visit} />
               </Touchable>
+              {items
+                .filter(
+                  other =>
+                    other !== visit && other.status === 'requested' && isUpcomingVisit(other, now),
+                )
+                .map(request => (
+                  <Banner
+                    key={request.id}
+                    icon={CalendarClock}
+                    text={`${request.replacesId ? 'New time' : 'Also'} requested: ${words.when(request)}`}
+                  />
+                ))}
               <Row wrap>
                 {!!visit.link && <JoinButton link={visit.link} small grow />}
                 <BookingButton text="Book another" look="grey" small grow onPress={book} />

@@ -13,12 +13,15 @@ interface DosePickerProps {
   dose: Dose;
   /** Without it, the dose is only named. */
   onPick?: (id: string) => void;
+  /** Set when the member has to choose. */
+  error?: string;
 }
 
 export function DosePicker({
   treatment: { doses, moment },
   dose,
   onPick,
+  error,
 }: DosePickerProps): ReactNode {
   const [choices, setChoices] = useState<Dose[]>();
   const others = doses
@@ -32,9 +35,18 @@ export function DosePicker({
     return `Due ${whenText(dueAt, moment)}`;
   };
 
+  if (error && !choices) setChoices([dose, ...others]);
   if (choices && onPick) {
     const options = Object.fromEntries(choices.map(choice => [choice.id, nameOf(choice)]));
-    return <ChoiceField label="Which dose" options={options} value={dose.id} onChange={onPick} />;
+    return (
+      <ChoiceField
+        label="Which dose"
+        options={options}
+        value={error ? null : dose.id}
+        error={error}
+        onChange={onPick}
+      />
+    );
   }
   const offer = onPick && others.length > 0 ? () => setChoices([dose, ...others]) : undefined;
   return <ChangeRow icon={Calendar} label="Which dose" value={nameOf(dose)} onChange={offer} />;

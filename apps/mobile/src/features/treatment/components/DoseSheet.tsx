@@ -56,6 +56,7 @@ export function DoseSheet({ treatment, request, onClose }: DoseSheetProps): Reac
     >
       {dose && (
         <DosePicker
+          error={form.field('pickedId').error}
           treatment={treatment}
           dose={dose}
           onPick={request.dose ? undefined : form.field('pickedId').onChange}

@@ -1,6 +1,7 @@
 import { dayName, symptomText } from '@stepwell/domain';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import Clock from 'lucide-react-native/icons/clock';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import { type ReactNode, useState } from 'react';
 import {
@@ -13,6 +14,7 @@ import {
   Row,
   RowCard,
   Section,
+  Tag,
   Text,
 } from '../../../components/index.ts';
 import { useLogs, useToday } from '../../../hooks/index.ts';
@@ -65,6 +67,7 @@ export function BetweenDoses({ isOnMedicine }: { isOnMedicine: boolean }): React
               : 'Side effects and appetite'
           }
           start={<IconDisc icon={ClipboardCheck} />}
+          end={latest?.unsent && <Tag text="Not sent" tone="warning" icon={Clock} />}
           onPress={() => setIsCheckingIn(true)}
         />
         {isOnMedicine && <SupplyRow />}

@@ -64,7 +64,7 @@ function ReportRow({
         <IconDisc icon={report.type === 'supply' ? PackageX : HeartPulse} color={toneOf(report)} />
       }
       end={end}
-      footer={<SyncMark entry={report} />}
+      footer={!!report.unsent?.refusal && <SyncMark entry={report} />}
     >
       {!!report.note && <Text variant="secondary">{`“${report.note}”`}</Text>}
       {children}
@@ -95,6 +95,11 @@ export function OwnReportRow({ report, receipts }: ReportProps): ReactNode {
       <Row>
         <DeliveryTag report={report} receipts={receipts} />
       </Row>
+      {report.unsent && !report.unsent.refusal && (
+        <Text variant="caption" color="muted">
+          It goes out when you are back online.
+        </Text>
+      )}
     </ReportRow>
   );
 }

@@ -6,6 +6,7 @@ import {
   EMPTY_CHECK_IN,
   type Instant,
   instantAt,
+  isAnswerAmbiguous,
   momentIn,
   PlainDate,
   type Prescription,
@@ -90,6 +91,8 @@ export function useDoseForm(
     const { dose, version, takenAt } = answerOf(entry, momentOfRecord(versions, present()).now);
     if (!dose || !version)
       throw Problem.invalid({ takenAt: 'You had no prescription at that time.' });
+    if (!given && !entry.pickedId && isAnswerAmbiguous(dose, doses, takenAt))
+      throw Problem.invalid({ pickedId: 'Is this an extra dose, or your next one taken early?' });
     const id = edited?.id ?? newId();
     const answered = { prescriptionId: version.id, dueDate: dose.dueDate, dueAt: dose.dueAt };
     if (entry.status === 'skipped') {

@@ -26,11 +26,11 @@ export function WeightHeadline(): ReactNode {
             : `${progressText(progress, units)} since ${shortDate(joinedOn, today)}`}
         </Text>
       </Column>
-      <Column gap="xs" align="flex-end">
+      <Row wrap gap="xs" justify="flex-end" style={{ flexGrow: 1, flexBasis: 110 }}>
         <Tag tone="plan" text={`BMI ${bmiText(currentKg, heightCm)}`} />
         {toGoalKg === 0 && <Tag tone="success" text="Goal reached" />}
         {!!toGoalKg && <Tag text={`${weightText(toGoalKg, units)} to goal`} />}
-      </Column>
+      </Row>
     </Row>
   );
 }

@@ -15,6 +15,7 @@ import {
   Banner,
   Button,
   Column,
+  confirm,
   DateField,
   FailureBanner,
   LinkButton,
@@ -25,6 +26,9 @@ import {
 import { useMemberData, useProfile, useSchemaForm, useToday } from '../../../hooks/index.ts';
 import { GoalWeightField } from '../components/GoalWeightField.tsx';
 import { useWeightProgress } from '../hooks/useWeightProgress.ts';
+
+/** A goal above this multiple of the current weight needs confirming. */
+const TYPO_RATIO = 1.1;
 
 function PaceNote({
   goalKg,
@@ -84,7 +88,20 @@ export function GoalScreen(): ReactNode {
         .pipe(date.nullable()),
     }),
     { goalWeightKg: weightAsTyped(goalWeightKg, units), goalDate: goalDate ?? '' },
-    goal => {
+    async goal => {
+      const isLikelyTypo =
+        goal.goalWeightKg !== goalWeightKg && goal.goalWeightKg > currentKg * TYPO_RATIO;
+      const text = `This goal is ${weightText(goal.goalWeightKg - currentKg, units)} above your current weight.`;
+      if (
+        isLikelyTypo &&
+        !(await confirm({
+          title: 'Is that right?',
+          text,
+          action: 'Yes, save it',
+          cancel: 'Change it',
+        }))
+      )
+        return;
       profile.edit({ ...goal, goalSetOn: today, goalFromKg: currentKg });
       toast('Goal saved.');
       leave();
