@@ -1,5 +1,5 @@
 import { describe, it } from 'vitest';
-import { A_LINK, aConsultation, consultationsOf } from '../scenes/consultations.ts';
+import { A_LINK, aConsultation, consultationsOf, move } from '../scenes/consultations.ts';
 import { expect, startBrowserClinic } from '../support/browser.ts';
 import { SMALL_PHONE } from '../support/screens.js';
 import { downloadFile } from './steps/files.ts';
@@ -122,4 +122,13 @@ it('scrolls a small phone to the field that stopped the request', async () => {
   await app.radio(/^\d\d:\d\d$/).click();
   await app.tap(/^Request /);
   await expect(app.text('Choose a reason.')).toBeInViewport();
+});
+
+it('tells the member on Today that a request was declined, and why', async () => {
+  const member = await clinic.addMember();
+  await move(clinic.doctor, 'decline', await aConsultation(clinic, member, 'requested'), {
+    reason: 'Away that day',
+  });
+  const app = await clinic.open(member);
+  await expect(app.text(/Declined: .* Away that day/)).toBeVisible();
 });

@@ -2,6 +2,7 @@ import { adminRoutes, authRoutes, CHAT_LIMITS, chatRoutes, MINUTE_MS } from '@st
 import { describe, expect, it } from 'vitest';
 import { flagKindsOf } from '../scenes/caseload.ts';
 import { talkIn, threadOf } from '../scenes/chat.ts';
+import { commentOnDiary } from '../scenes/nutrition.ts';
 import { connectSocket, onPostgres, startClinic } from '../support/clinic.ts';
 
 const clinic = await startClinic();
@@ -177,6 +178,16 @@ describe('waiting for a reply', () => {
     expect(await getWaitingSince(member)).toBe(createdAt);
     await thread.say(doctor, 'An answer');
     expect(await getWaitingSince(member)).toBeNull();
+  });
+
+  it('previews the member’s question to the coach, even after a diary comment', async () => {
+    const { member, thread } = await createThread('coach');
+    await thread.say(member, 'Is rice fine?');
+    await commentOnDiary(coach, member, { text: 'Nice lunch' });
+    expect((await threadOf(member, 'coach', coach)).lastMessage).toMatchObject({
+      seq: 2,
+      text: 'Is rice fine?',
+    });
   });
 
   it('cannot be ended by “no reply needed” past an unseen message', async () => {

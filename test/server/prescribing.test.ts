@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { flagKindsOf, flagsOf, weighIn } from '../scenes/caseload.ts';
 import { answerHistory, prescribe } from '../scenes/prescribing.ts';
-import { dosesOf, takeDose } from '../scenes/treatment.ts';
+import { dosesOf, reportSymptom, takeDose } from '../scenes/treatment.ts';
 import { startClinic } from '../support/clinic.ts';
 
 const clinic = await startClinic();
@@ -23,6 +23,8 @@ describe('warnings', () => {
   it.each([
     [[], {}],
     [['off_label_amount'], { doseMg: 0.2 }],
+    [['assumed_product'], { medicine: 'semaglutide' }],
+    [['not_in_formulary'], { medicine: 'Wegovi' }],
     [['skipped_step'], { doseMg: 1 }],
     [['off_label_interval'], { frequencyDays: 10 }],
   ])('stores %j with a first order of %j', async (expected, order) => {
@@ -38,13 +40,27 @@ describe('warnings', () => {
   });
 
   it.each([
-    [21, ['early_increase']],
-    [28, []],
-  ])('judges a step up after %i days as %j', async (days, expected) => {
+    [3, ['early_increase']],
+    [4, []],
+  ])(
+    'judges a step up after four weeks with %i doses taken as %j',
+    async (takenCount, expected) => {
+      const member = await createScreenedMember();
+      await prescribe(clinic, member);
+      for (let weeksLeft = 4; weeksLeft > 0; weeksLeft--) {
+        if (weeksLeft <= takenCount) await takeDose(clinic, member);
+        clinic.clock.advance(7 * DAY_MS);
+      }
+      expect(listWarningKinds(await prescribe(clinic, member, { doseMg: 0.5 }))).toEqual(expected);
+    },
+  );
+
+  it('warns of a recent severe symptom', async () => {
     const member = await createScreenedMember();
-    await prescribe(clinic, member);
-    clinic.clock.advance(days * DAY_MS);
-    expect(listWarningKinds(await prescribe(clinic, member, { doseMg: 0.5 }))).toEqual(expected);
+    await reportSymptom(clinic, member, 'vomiting', 'severe');
+    expect((await prescribe(clinic, member)).warnings).toMatchObject([
+      { text: 'Severe vomiting, reported on 7 Jan.' },
+    ]);
   });
 
   it('stores which warnings the doctor ticked', async () => {
@@ -77,6 +93,26 @@ describe.each([
       overrideReason: 'Specialist advice',
     });
     expect(version).toMatchObject({ version: 1, overrideReason: 'Specialist advice' });
+  });
+});
+
+describe('for a member who took Zepbound from elsewhere yesterday', () => {
+  async function prescribeFrom(startDate) {
+    const member = await clinic.addMember();
+    await answerHistory(member, {
+      outsideGlp1: { medicine: 'Zepbound', doseMg: 15, lastDoseOn: '2027-01-06' },
+    });
+    return prescribe(clinic, member, { medicine: 'Zepbound', doseMg: 15, startDate });
+  }
+
+  it('refuses a first dose inside the 72-hour gap', async () => {
+    await expect(prescribeFrom('2027-01-08')).rejects.toThrow('at least 72 hours');
+  });
+
+  it('warns of a first dose before the usual week has passed', async () => {
+    expect(listWarningKinds(await prescribeFrom('2027-01-09'))).toContain(
+      'soon_after_outside_dose',
+    );
   });
 });
 

@@ -1,4 +1,4 @@
-import { callBackRoutes } from '@stepwell/domain';
+import { callBackRoutes, callBackWindows, clinicRoutes } from '@stepwell/domain';
 import { talkIn } from '../../scenes/chat.ts';
 import { requestCallBack } from '../../scenes/support.ts';
 import { MEMBERS } from './callers.ts';
@@ -30,7 +30,10 @@ export default {
   'GET /call-backs': { allow: [...MEMBERS, 'support'] },
   'POST /call-backs': {
     allow: MEMBERS,
-    body: { phone: '+44 20 7946 0123', topic: 'app', windowStart: '2027-01-08T09:00:00Z' },
+    async body({ clinic, owner }) {
+      const [window] = callBackWindows(await owner.api(clinicRoutes.get), clinic.clock.now());
+      return { phone: '+44 20 7946 0123', topic: 'app', windowStart: window.from };
+    },
   },
   'POST /call-backs/:id/cancel': { allow: ['owner'], params: aCallBack },
   'POST /call-backs/:id/claim': { allow: ['support'], params: aCallBack },

@@ -12,7 +12,8 @@ const PREVIEW_CHARACTERS = 200;
 const THREADS_WITH_STAFF = `
   threads
   join profiles on profiles.member_id = threads.member_id
-  left join users staff on staff.deactivated_at is null and staff.id =
+  -- The condition on the role selects the partial index, in place of a scan of all users.
+  left join users staff on staff.role <> 'member' and staff.deactivated_at is null and staff.id =
     case threads.kind when 'doctor' then doctor_id when 'coach' then coach_id else agent_id end`;
 
 /** Those that wait come first, the longest at the top, and then the most recent. */
@@ -23,12 +24,15 @@ export async function threadPage(
   cursor = '0',
 ): Promise<List<Thread>> {
   const { page } = CHAT_LIMITS;
+  // Staff see the question that waits, even if a diary comment or an event came after it.
+  const previewCondition =
+    unread === 'staff_unread' ? `waiting_since is null or sender_role = 'member'` : 'true';
   const rows = await db.query<Thread>(
     `select listed.*,
        (select display_name from users where id = member_id) as member_name,
        (select json_build_object(
-          'seq', seq, 'senderId', sender_id, 'kind', kind, 'text', left(text, ${PREVIEW_CHARACTERS}))
-        from messages where thread_id = listed.id and seq = last_seq) as last_message
+          'seq', last_seq, 'senderId', sender_id, 'kind', kind, 'text', left(text, ${PREVIEW_CHARACTERS}))
+        from messages where thread_id = listed.id and (${previewCondition}) order by seq desc limit 1) as last_message
      from (
        select threads.id, kind, threads.member_id, last_seq, last_message_at, waiting_since, in_queue,
          ${unread} as unread, staff.id as staff_id, staff.display_name as staff_name,

@@ -6,6 +6,7 @@ import {
   momentIn,
   type PrescriptionOrder,
 } from '@stepwell/domain';
+import { LogReader } from '../logs/logReader.ts';
 import type { Actor } from '../platform/access/actor.ts';
 import { Assessments } from '../platform/assessments.ts';
 import { Database } from '../platform/database/database.ts';
@@ -25,6 +26,7 @@ export class PrescribingService {
     private readonly profiles: ProfileService,
     private readonly treatment: TreatmentService,
     private readonly history: HistoryService,
+    private readonly logs: LogReader,
     private readonly assessments: Assessments,
     private readonly news: PrescriptionNews,
   ) {}
@@ -49,6 +51,7 @@ export class PrescribingService {
       const facts = {
         ...(await this.treatment.facts(profile, tx)),
         versions: await this.annotated(memberId, tx),
+        checkIns: await this.logs.list(memberId, 'symptom', {}, tx),
         history: (await this.history.versions(memberId, tx)).at(-1),
       };
       const version = {

@@ -82,13 +82,17 @@ function routeNamedIn(name: string): MedicineRoute | undefined {
   return /inject|subcut|pen/.test(name) ? 'injection' : undefined;
 }
 
+export function isBrandNamed(medicine: string, { name }: Product): boolean {
+  return plain(medicine).includes(plain(name.replace(/ .*/, '')));
+}
+
 /** The product that a name means, by brand or else by ingredient, however it is written. */
 export function productFor({ medicine, frequencyDays }: NamedMedicine): Product | undefined {
   const written = plain(medicine);
   const ofNamedRoute = (products: Product[]): Product | undefined =>
     products.find(({ route }) => route === routeNamedIn(written));
 
-  const brand = FORMULARY.filter(({ name }) => written.includes(plain(name.replace(/ .*/, ''))));
+  const brand = FORMULARY.filter(candidate => isBrandNamed(medicine, candidate));
   if (brand.length > 0) return ofNamedRoute(brand) ?? brand[0];
 
   const generic = FORMULARY.filter(({ ingredient }) => written.includes(ingredient));

@@ -68,6 +68,6 @@ export function historyChanges(before: HistoryAnswers, after: HistoryAnswers): s
     ...newlyApplying(after, before).map(key => `${SCREENING[key].name} (withdrawn)`),
     ...(Object.keys(HISTORY_PART_NAMES) as HistoryPart[])
       .filter(part => historyPartText(before, part) !== historyPartText(after, part))
-      .map(part => HISTORY_PART_NAMES[part]),
+      .map(part => `${HISTORY_PART_NAMES[part]} now “${historyPartText(after, part) || 'none'}”`),
   ];
 }

@@ -1,3 +1,4 @@
+import type { Log } from '../logs/registry.ts';
 import { daysBetween, type Moment, plusDays } from '../time/index.ts';
 import { type Dose, doseSchedule, type TreatmentFacts } from '../treatment/schedule.ts';
 import { type PrescriptionChange, prescriptionChangeOf } from './changes.ts';
@@ -13,6 +14,7 @@ const LOOK_BACK_DAYS = 100;
 export interface PrescribingFacts extends TreatmentFacts {
   versions: readonly AnnotatedPrescription[];
   history: HistoryAnswers | undefined;
+  checkIns: readonly Log<'symptom'>[];
 }
 
 /** What an order would do. The form and the server check the same one. */

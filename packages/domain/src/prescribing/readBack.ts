@@ -1,5 +1,6 @@
 import { toCardinal } from 'n2words/en-GB';
 import { formatDate, type PlainDate } from '../time/index.ts';
+import { hasSameTerms } from '../treatment/news.ts';
 import { MEDICINE_ROUTE_NAMES } from './formulary.ts';
 import { doseText, intervalText, type Prescription } from './prescription.ts';
 import type { ProposedOrder } from './proposal.ts';
@@ -38,6 +39,7 @@ export function readOrderBack(
     firstDose && product && `${MEDICINE_ROUTE_NAMES[product.route]}.`,
     firstDose &&
       before &&
+      !hasSameTerms(before, after) &&
       `Was ${before.status === 'active' ? '' : `${before.status} on `}${regimenText(before)}.`,
     latest &&
       latest !== before &&

@@ -2,6 +2,7 @@ import type { FieldErrors } from '../api/index.ts';
 import { daysBetween, formatDate, HOUR_MS, msBetween } from '../time/index.ts';
 import type { Dose } from '../treatment/schedule.ts';
 import { leastGapHours } from './formulary.ts';
+import { doseText } from './prescription.ts';
 import type { ProposedOrder } from './proposal.ts';
 import { keepsDoseDay } from './versions.ts';
 
@@ -15,6 +16,7 @@ function hoursApart(earlier: Dose, next: Dose): number {
 
 /** Refuses an order that would make two doses due closer than the longer of their products' gaps. */
 export function spacingError({
+  facts,
   before,
   after,
   firstDose,
@@ -25,6 +27,14 @@ export function spacingError({
   if (after.frequencyDays * 24 < ownGap)
     return { frequencyDays: `${after.medicine} needs at least ${ownGap} hours between doses.` };
   if (before?.status === 'active' && keepsDoseDay(before, after)) return undefined;
+
+  const outside = facts.history?.outsideGlp1;
+  const outsideGap = outside ? Math.max(ownGap, leastGapHours(outside)) : 0;
+  if (outside && Math.abs(daysBetween(outside.lastDoseOn, firstDose.dueDate)) * 24 < outsideGap) {
+    return {
+      startDate: `The member reports ${doseText(outside)} on ${formatDate(outside.lastDoseOn, 'EEE d MMM')}. The first dose must be at least ${outsideGap} hours after it. Choose a later day.`,
+    };
+  }
 
   const gapAfter = (dose: Dose): number => Math.max(ownGap, leastGapHours(dose));
   const tooClose = earlierDoses.findLast(

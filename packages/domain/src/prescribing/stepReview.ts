@@ -17,6 +17,8 @@ export interface StepFacts {
   changeKg: number | undefined;
   /** The urgent ones first. */
   symptoms: { text: string; days: number; lastOn: PlainDate; isUrgent: boolean }[];
+  /** Skipped and missed, oldest first. */
+  dosesNotTaken: Dose[];
   checkInDays: number;
   appetite: Appetite | null;
 }
@@ -33,6 +35,7 @@ export function stepFacts(
 ): StepFacts {
   // A dose that was still open when the step began belongs to it.
   const firstDueOn = plusDays(from, -MOST_DAYS_OPEN);
+  const doses = logs.doses.filter(dose => dose.dueDate >= firstDueOn && dose.doseMg === doseMg);
   const checkIns = logs.checkIns.filter(({ date }) => date >= from);
   const symptoms = groups(checkIns.filter(hasSymptom), symptomText).map(([text, reports]) => ({
     text,
@@ -41,9 +44,8 @@ export function stepFacts(
     isUrgent: reports.some(isUrgentSymptom),
   }));
   return {
-    doses: doseTally(
-      logs.doses.filter(dose => dose.dueDate >= firstDueOn && dose.doseMg === doseMg),
-    ),
+    doses: doseTally(doses),
+    dosesNotTaken: doses.filter(({ status }) => status === 'skipped' || status === 'missed'),
     changeKg: weightChangeKg(logs.weights, from, until ?? today),
     symptoms: sort(symptoms, ({ isUrgent }) => !isUrgent),
     checkInDays: daysWith(checkIns),

@@ -1,11 +1,22 @@
 import { max } from 'd3-array';
 import { countOf } from '../numbers/index.ts';
+import { daysBetween, plusDays } from '../time/calendar.ts';
+import { formatDate } from '../time/format.ts';
 import { DAY_MS, msBetween } from '../time/index.ts';
-import { dosesInABreak, isSameProduct, type Product } from './formulary.ts';
+import { isUrgentSymptom, symptomText } from '../treatment/symptoms.ts';
+import {
+  dosesInABreak,
+  isBrandNamed,
+  isSameProduct,
+  type Product,
+  productFor,
+} from './formulary.ts';
 import { historyPartText } from './history.ts';
 import { intervalText, type OrderWarning, type PrescriberNotes } from './prescription.ts';
 import type { ProposedOrder } from './proposal.ts';
 import { SCREENING, type ScreeningKey } from './screening.ts';
+
+const RECENT_SYMPTOM_DAYS = 28;
 
 /** Gives the warning's words, or nothing if all is well. */
 type LabelRule = (order: ProposedOrder, product: Product) => string | false | undefined;
@@ -19,6 +30,10 @@ function lastAmountMg({ facts, before, after }: ProposedOrder): number | undefin
 }
 
 const LABEL_RULES: Record<string, LabelRule> = {
+  assumed_product: ({ after }, product) =>
+    !isBrandNamed(after.medicine, product) &&
+    `“${after.medicine}” names no product, so it is checked as ${product.name}. Pick one if you mean another.`,
+
   above_maximum: ({ after }, product) =>
     after.doseMg > maximumOf(product) &&
     `${after.doseMg} mg is above the maximum of ${maximumOf(product)} mg for ${product.name}.`,
@@ -44,10 +59,24 @@ const LABEL_RULES: Record<string, LabelRule> = {
   early_increase({ before, after, earlierDoses }, { daysOnStep }) {
     if (!before || !isSameProduct(before, after) || after.doseMg <= before.doseMg) return undefined;
     const lastOfOtherStep = earlierDoses.findLastIndex(({ doseMg }) => doseMg !== before.doseMg);
-    const days = earlierDoses.slice(lastOfOtherStep + 1).length * before.frequencyDays;
+    const dosesOnStep = earlierDoses
+      .slice(lastOfOtherStep + 1)
+      .filter(({ status }) => status === 'taken' || status === 'due');
+    const days = new Set(dosesOnStep.map(({ dueDate }) => dueDate)).size * before.frequencyDays;
     return (
       days < daysOnStep &&
-      `Early increase: ${countOf(days, 'day')} on ${before.doseMg} mg, where the label asks for ${daysOnStep}.`
+      `Early increase: the doses taken of ${before.doseMg} mg cover ${countOf(days, 'day')}, where the label asks for ${daysOnStep}.`
+    );
+  },
+
+  soon_after_outside_dose({ facts, before, firstDose }) {
+    const outside = facts.history?.outsideGlp1;
+    if (before || !outside || !firstDose) return undefined;
+    const days = daysBetween(outside.lastDoseOn, firstDose.dueDate);
+    const usualDays = productFor(outside)?.frequencyDays ?? 0;
+    return (
+      days < usualDays &&
+      `The first dose comes ${countOf(days, 'day')} after their last ${outside.medicine}, which is taken ${intervalText(usualDays)}.`
     );
   },
 
@@ -65,8 +94,13 @@ const LABEL_RULES: Record<string, LabelRule> = {
 };
 
 function labelWarnings(order: ProposedOrder): OrderWarning[] {
+  const { product, after } = order;
+  if (!product) {
+    const text = `“${after.medicine}” is not in the formulary, so its amount has not been checked.`;
+    return [{ kind: 'not_in_formulary', text, needsOverride: false }];
+  }
   return Object.entries(LABEL_RULES).flatMap(([kind, rule]) => {
-    const text = order.product && rule(order, order.product);
+    const text = rule(order, product);
     return text ? { kind, text, needsOverride: kind === 'above_maximum' } : [];
   });
 }
@@ -105,10 +139,24 @@ function historyWarnings(order: ProposedOrder): OrderWarning[] {
   return warnings;
 }
 
+function findSymptomWarnings({ facts, after }: ProposedOrder): OrderWarning[] {
+  const since = plusDays(after.createdAt.slice(0, 10), -RECENT_SYMPTOM_DAYS);
+  const report = facts.checkIns.findLast(
+    checkIn => checkIn.date >= since && isUrgentSymptom(checkIn),
+  );
+  if (!report) return [];
+  const text = `${symptomText(report)}, reported on ${formatDate(report.date, 'd MMM')}.`;
+  return [{ kind: 'urgent_symptom', text, needsOverride: false }];
+}
+
 /** The gravest come first. Pausing and ending raise none. */
 export function orderWarnings(order: ProposedOrder): OrderWarning[] {
   if (order.after.status !== 'active') return [];
-  const warnings = [...historyWarnings(order), ...labelWarnings(order)];
+  const warnings = [
+    ...findSymptomWarnings(order),
+    ...historyWarnings(order),
+    ...labelWarnings(order),
+  ];
   return [true, false].flatMap(grave =>
     warnings.filter(({ needsOverride }) => needsOverride === grave),
   );

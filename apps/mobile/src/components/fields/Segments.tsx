@@ -1,6 +1,8 @@
-import type { ReactNode } from 'react';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { type ReactNode, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { radius, space, themedStyles } from '../../theme/index.ts';
+import { Icon } from '../Icon.tsx';
 import { Text } from '../Text.tsx';
 import { Touchable } from '../Touchable.tsx';
 import { entriesOf, type Options } from './Choices.tsx';
@@ -20,10 +22,18 @@ export function Segments<Value extends string>({
   onChange,
 }: SegmentsProps<Value>): ReactNode {
   const styles = useStyles();
+  const [viewWidth, setViewWidth] = useState(Infinity);
+  const [contentWidth, setContentWidth] = useState(0);
+  const [scrollX, setScrollX] = useState(0);
+  const hasMore = scrollX + viewWidth < contentWidth - space.sm;
   return (
     <View style={styles.track}>
       <ScrollView
         horizontal
+        onLayout={({ nativeEvent }) => setViewWidth(nativeEvent.layout.width)}
+        onContentSizeChange={width => setContentWidth(width)}
+        onScroll={({ nativeEvent }) => setScrollX(nativeEvent.contentOffset.x)}
+        scrollEventThrottle={100}
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.grow}
@@ -52,6 +62,11 @@ export function Segments<Value extends string>({
           ))}
         </View>
       </ScrollView>
+      {hasMore && (
+        <View style={styles.overflowCue}>
+          <Icon icon={ChevronRight} color="muted" size={16} />
+        </View>
+      )}
     </View>
   );
 }
@@ -59,6 +74,16 @@ export function Segments<Value extends string>({
 const useStyles = themedStyles(colors => ({
   track: { borderRadius: radius.input, backgroundColor: colors.input, overflow: 'hidden' },
   segments: { flexDirection: 'row', flexGrow: 1 },
+  overflowCue: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    justifyContent: 'center',
+    paddingHorizontal: space.xxs,
+    backgroundColor: colors.input,
+    pointerEvents: 'none',
+  },
   grow: { flexGrow: 1 },
   segment: {
     flexGrow: 1,

@@ -11,7 +11,7 @@ export const MARK_NAMES: Record<TimelineMark['kind'], string> = {
   due: 'Due',
   mildSymptom: 'Mild symptom',
   strongSymptom: 'Stronger symptom',
-  plan: 'Plan version',
+  plan: 'Care (v) or diet (d) plan',
   visit: 'Consultation',
 };
 

@@ -5,7 +5,13 @@ import { Circle, Line, Path, Rect } from 'react-native-svg';
 import { useColors } from '../../theme/index.ts';
 import { ChartLabel } from '../charts/ChartLabel.tsx';
 import { MarkShape } from './MarkShape.tsx';
-import { LANE_HEIGHT, thinned, type Timeline, type TimelineLayout } from './timelineLayout.ts';
+import {
+  dropCoveredBadges,
+  LANE_HEIGHT,
+  thinned,
+  type Timeline,
+  type TimelineLayout,
+} from './timelineLayout.ts';
 
 interface LayerProps {
   timeline: Timeline;
@@ -140,16 +146,18 @@ export function Lanes({ layout }: Pick<LayerProps, 'layout'>): ReactNode {
       <Fragment key={name}>
         {roomy && <ChartLabel x={0} y={middle} text={name} anchor="start" />}
         <Line x1={roomy ? 0 : left} x2={right} y1={bottom} y2={bottom} stroke={hairline} />
-        {thinned(marks, layout, 6, ({ kind }) => kind).map(({ kind, date, badge }) => (
-          <MarkShape
-            key={kind + date}
-            kind={kind}
-            badge={badge}
-            x={x(date)}
-            y={middle}
-            scale={scale}
-          />
-        ))}
+        {thinned(dropCoveredBadges(marks, layout), layout, 6, ({ kind }) => kind).map(
+          ({ kind, date, badge }) => (
+            <MarkShape
+              key={kind + date}
+              kind={kind}
+              badge={badge}
+              x={x(date)}
+              y={middle}
+              scale={scale}
+            />
+          ),
+        )}
       </Fragment>
     );
   });

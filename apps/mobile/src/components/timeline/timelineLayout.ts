@@ -115,3 +115,17 @@ export function thinned<Item extends { date: PlainDate }>(
     ).values(),
   ];
 }
+
+const BADGE_WIDTH = 24;
+
+/** Drops each mark whose badge a later mark's badge would partly cover. */
+export function dropCoveredBadges(
+  marks: readonly TimelineMark[],
+  { x }: TimelineLayout,
+): TimelineMark[] {
+  const isCovered = ({ date }: TimelineMark, index: number): boolean =>
+    marks
+      .slice(index + 1)
+      .some(later => later.badge && Math.abs(x(later.date) - x(date)) < BADGE_WIDTH);
+  return marks.filter((mark, index) => !mark.badge || !isCovered(mark, index));
+}

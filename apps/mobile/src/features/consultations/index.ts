@@ -1,5 +1,6 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { Feature } from '../../navigation/index.ts';
+import { CancellationNotice } from './components/CancellationNotice.tsx';
 import { CareConsultation } from './components/CareConsultation.tsx';
 import { RecordVisitRow, TodayVisitRow } from './components/NextVisitRows.tsx';
 import { OfferSlotsButton, SlotsTab } from './components/SlotsTab.tsx';
@@ -65,6 +66,7 @@ export const consultations: Feature = {
   ],
   slots: {
     care: [CareConsultation],
+    todayNotices: [CancellationNotice],
     todayRows: [TodayVisitRow],
     recordRows: [RecordVisitRow],
     recordActions: [OfferSlotsButton],

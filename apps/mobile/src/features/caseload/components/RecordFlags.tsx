@@ -41,7 +41,12 @@ export function RecordFlags({ member }: OfMember): ReactNode {
               {items
                 .filter(({ urgency }) => urgency !== 'urgent')
                 .map(flag => (
-                  <FlagRow key={flag.id} flag={flag} onChoose={setClosing} />
+                  <FlagRow
+                    memberId={member.userId}
+                    key={flag.id}
+                    flag={flag}
+                    onChoose={setClosing}
+                  />
                 ))}
               {notes.length > 0 && <FlagNotesRow notes={notes} />}
             </RowCard>

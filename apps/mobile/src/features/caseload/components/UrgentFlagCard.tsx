@@ -1,8 +1,8 @@
-import { dayAndTime, type Flag } from '@stepwell/domain';
+import { dayAndTime, type Flag, urgentSymptomFinding } from '@stepwell/domain';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 import { Button, Card, Column, dial, IconDisc, Row, Text } from '../../../components/index.ts';
-import { useMoment, useSession } from '../../../hooks/index.ts';
+import { useMemberLogs, useMoment, useSession } from '../../../hooks/index.ts';
 import type { OfMember } from '../../../navigation/index.ts';
 import { useMarkOpened, useMemberPhone } from '../hooks/useFlags.ts';
 import { flagLook } from './flagLook.ts';
@@ -40,6 +40,9 @@ interface UrgentFlagCardProps extends OfMember {
 export function UrgentFlagCard({ member, flag, onResolve }: UrgentFlagCardProps): ReactNode {
   const moment = useMoment();
   const { role } = useSession().account;
+  const report = useMemberLogs(member.userId, 'symptom').data?.findLast(
+    checkIn => checkIn.note && urgentSymptomFinding(checkIn).text === flag.text,
+  );
   return (
     <Card tone="danger">
       <Row gap="md">
@@ -49,11 +52,19 @@ export function UrgentFlagCard({ member, flag, onResolve }: UrgentFlagCardProps)
             {`Urgent · ${dayAndTime(flag.raisedAt, moment)}`}
           </Text>
           <Text variant="heading">{flag.text}</Text>
+          {report && <Text>{`“${report.note}”`}</Text>}
         </Column>
       </Row>
       <Row wrap>
         {role === 'doctor' && <CallButton member={member} />}
-        <Button text="Resolve" label={`Resolve: ${flag.text}`} look="plain" small grow onPress={onResolve} />
+        <Button
+          text="Resolve"
+          label={`Resolve: ${flag.text}`}
+          look="plain"
+          small
+          grow
+          onPress={onResolve}
+        />
       </Row>
     </Card>
   );

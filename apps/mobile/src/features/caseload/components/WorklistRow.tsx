@@ -1,7 +1,9 @@
 import {
   type CaseloadEntry,
+  DAY_MS,
   dayName,
   daysBetween,
+  msBetween,
   type PlainDate,
   shortDate,
 } from '@stepwell/domain';
@@ -29,6 +31,8 @@ interface WorklistRowProps {
 export function WorklistRow({ entry, isOpen, onOpen }: WorklistRowProps): ReactNode {
   const isWide = useIsWide();
   const moment = useMoment();
+  // After this long without a sync, a missed dose may only be an unsynced one.
+  const isStale = msBetween(entry.lastSyncedAt ?? moment.now, moment.now) > 2 * DAY_MS;
   const unshown = entry.flags.length - FLAGS_SHOWN;
   return (
     <PersonRow name={entry.displayName} isSelected={isOpen} onPress={() => onOpen(entry.userId)}>
@@ -51,7 +55,11 @@ export function WorklistRow({ entry, isOpen, onOpen }: WorklistRowProps): ReactN
           {unshown > 0 && <Tag text={`+${unshown}`} />}
         </Row>
       )}
-      <Text variant="caption" color="muted">
+      <Text
+        variant="caption"
+        weight={isStale ? 'semibold' : 'regular'}
+        color={isStale ? 'warning' : 'muted'}
+      >
         {syncText(entry.lastSyncedAt, moment)}
       </Text>
     </PersonRow>

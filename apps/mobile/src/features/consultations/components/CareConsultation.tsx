@@ -16,6 +16,7 @@ import { useMoment } from '../../../hooks/index.ts';
 import { useNavigator } from '../../../navigation/index.ts';
 import { useOwnConsultations } from '../hooks/useConsultations.ts';
 import { useVisitWords } from '../hooks/useVisitWords.ts';
+import { CancellationNotice } from './CancellationNotice.tsx';
 import { BookingButton, JoinButton } from './VisitButtons.tsx';
 import { VisitHeading } from './VisitHeading.tsx';
 
@@ -35,6 +36,7 @@ export function CareConsultation(): ReactNode {
         />
       }
     >
+      <CancellationNotice />
       <Loaded query={useOwnConsultations()} skeleton={[148]}>
         {({ items }) => {
           const visit = nextVisit(items, now);

@@ -19,7 +19,15 @@ import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Syringe from 'lucide-react-native/icons/syringe';
 import Weight from 'lucide-react-native/icons/weight';
 import type { ReactNode } from 'react';
-import { IconDisc, ListRow, Loaded, Row, RowCard, Section, Tag } from '../../../components/index.ts';
+import {
+  IconDisc,
+  ListRow,
+  Loaded,
+  Row,
+  RowCard,
+  Section,
+  Tag,
+} from '../../../components/index.ts';
 import { useToday } from '../../../hooks/index.ts';
 import type { OfMember } from '../../../navigation/index.ts';
 import { type RecordSince, useRecordSince } from '../hooks/useRecordSince.ts';
@@ -68,13 +76,15 @@ function Symptoms({ reports }: RecordSince): ReactNode {
   const today = useToday();
   const symptoms = symptomsAtWorst(reports);
   if (symptoms.length === 0)
-    return <ListRow start={<IconDisc icon={HeartPulse} color="faint" />} title="No symptoms reported" />;
+    return (
+      <ListRow start={<IconDisc icon={HeartPulse} color="faint" />} title="No symptoms reported" />
+    );
   return symptoms.map(({ worst, count, lastOn }) => (
     <ListRow
       key={worst.symptom}
       start={<IconDisc icon={HeartPulse} color={isUrgentSymptom(worst) ? 'danger' : 'warning'} />}
       title={symptomText(worst)}
-      detail={`${count > 1 ? `At worst, of ${count} reports. Last on` : 'Reported on'} ${shortDate(lastOn, today)}`}
+      detail={`${count > 1 ? `The worst of ${count} reports, the last on` : 'Reported on'} ${shortDate(lastOn, today)}`}
     />
   ));
 }
@@ -89,7 +99,9 @@ export function SinceLastVisit({ member, visit, all }: SinceLastVisitProps): Rea
   const last = lastVisitBefore(visit, all);
   const since = last ? dateIn(last.slotStart, member.timeZone) : member.joinedOn;
   return (
-    <Section title={`Since ${last ? 'the last visit' : 'joining'} · ${shortDate(since, useToday())}`}>
+    <Section
+      title={`Since ${last ? 'the last visit' : 'joining'} · ${shortDate(since, useToday())}`}
+    >
       <Loaded query={useRecordSince(member.userId, since)} skeleton={[200]}>
         {record => (
           <RowCard>

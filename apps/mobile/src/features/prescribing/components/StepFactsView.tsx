@@ -1,6 +1,7 @@
 import {
   APPETITE_NAMES,
   countOf,
+  DOSE_STATUS_NAMES,
   type DoseStep,
   formatSigned,
   type PlainDate,
@@ -9,6 +10,8 @@ import {
 import type { ReactNode } from 'react';
 import { Column, Figure, Loaded, Row, Tag, Text } from '../../../components/index.ts';
 import { useStepFacts } from '../hooks/useStepFacts.ts';
+
+const MAX_DOSE_TAGS = 4;
 
 function Fact({
   name,
@@ -40,7 +43,7 @@ export function StepFactsView({
 }): ReactNode {
   return (
     <Loaded query={useStepFacts(memberId, step, today)} skeleton={[96]}>
-      {({ doses, changeKg, symptoms, checkInDays, appetite }) => (
+      {({ doses, dosesNotTaken, changeKg, symptoms, checkInDays, appetite }) => (
         <>
           <Row align="flex-start">
             <Fact name="Doses taken" grow>
@@ -58,6 +61,19 @@ export function StepFactsView({
               )}
             </Fact>
           </Row>
+          {dosesNotTaken.length > 0 && (
+            <Row wrap gap="xs">
+              {dosesNotTaken.slice(-MAX_DOSE_TAGS).map(({ id, status, dueDate, reason }) => (
+                <Tag
+                  key={id}
+                  tone="warning"
+                  text={[`${DOSE_STATUS_NAMES[status]} ${shortDate(dueDate, today)}`, reason]
+                    .filter(Boolean)
+                    .join(': ')}
+                />
+              ))}
+            </Row>
+          )}
           <Fact name="Symptoms">
             <Row wrap gap="xs">
               {symptoms.map(({ text, days, lastOn, isUrgent }) => (

@@ -1,9 +1,12 @@
 import {
   acknowledgementId,
+  doseText,
   type Instant,
+  noEarlierThan,
   type PrescribingFacts,
   prescribingRoutes as routes,
   type Prescription,
+  prescriptionAt,
   type Profile,
 } from '@stepwell/domain';
 import {
@@ -11,6 +14,7 @@ import {
   joinReads,
   type Read,
   useMemberLogs,
+  useMoment,
   useRead,
   useSession,
 } from '../../../hooks/index.ts';
@@ -42,13 +46,25 @@ export function usePrescribingFacts({ userId, zones }: Profile): JoinedReads<Pre
       useHistoryVersions(userId),
       useMemberLogs(userId, 'dose'),
       useMemberLogs(userId, 'reminder'),
+      useMemberLogs(userId, 'symptom'),
     ],
-    (versions, histories, answers, reminders) => ({
+    (versions, histories, answers, reminders, checkIns) => ({
       versions: versions.items,
       history: histories.items.at(-1),
       answers,
       reminders,
+      checkIns,
       zones,
     }),
   );
+}
+
+/** "Wegovy 1 mg" or "Wegovy 1 mg, paused". Undefined while loading, or with no version in force. */
+export function useMedicineSummary(memberId: string): string | undefined {
+  const versions = usePrescriptionVersions(memberId).data?.items ?? [];
+  const current = prescriptionAt(versions, noEarlierThan(versions, useMoment().now));
+  if (!current) return undefined;
+  return current.status === 'active'
+    ? doseText(current)
+    : `${doseText(current)}, ${current.status}`;
 }

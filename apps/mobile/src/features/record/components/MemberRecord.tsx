@@ -4,6 +4,7 @@ import { useWindowDimensions } from 'react-native';
 import { Loaded, Row, Screen, Segments } from '../../../components/index.ts';
 import { useMemberProfile, useSession } from '../../../hooks/index.ts';
 import { type OfMember, Slot, useFeatures, useNavigator } from '../../../navigation/index.ts';
+import { useMedicineSummary } from '../../prescribing/hooks/usePrescribing.ts';
 import { ActionsBar, ActionsColumn } from './RecordActions.tsx';
 import { RecordHeader } from './RecordHeader.tsx';
 import { RecordOverview } from './RecordOverview.tsx';
@@ -43,7 +44,7 @@ export function MemberRecord({ memberId, tab, onBack }: MemberRecordProps): Reac
     <Row grow align="stretch" style={{ gap: 0 }}>
       <Screen
         header={
-          <RecordHeader member={member} onBack={onBack}>
+          <RecordHeader member={member} medicine={useMedicineSummary(memberId)} onBack={onBack}>
             <Segments<string>
               label="Record"
               options={{

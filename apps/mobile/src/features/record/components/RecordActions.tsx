@@ -1,7 +1,9 @@
-import type { ReactNode } from 'react';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { type ReactNode, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { RowCard, Section } from '../../../components/index.ts';
+import { Column, IconButton, Row, RowCard, Section } from '../../../components/index.ts';
 import { type OfMember, Slot } from '../../../navigation/index.ts';
 import { space, themedStyles } from '../../../theme/index.ts';
 
@@ -13,18 +15,32 @@ export function RecordRows({ member }: OfMember): ReactNode {
   );
 }
 
-/** Under the thumb, however long the page is. It scrolls sideways when the buttons do not fit. */
+/** Under the thumb, however long the page is. One line scrolls sideways, and expands to show all. */
 export function ActionsBar({ member }: OfMember): ReactNode {
   const styles = useStyles();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const buttons = <Slot name="recordActions" member={member} />;
   return (
-    <ScrollView
-      horizontal
-      keyboardShouldPersistTaps="handled"
-      style={styles.bar}
-      contentContainerStyle={styles.buttons}
-    >
-      <Slot name="recordActions" member={member} />
-    </ScrollView>
+    <Row align="flex-end">
+      {isExpanded ? (
+        <Column gap="sm" grow>
+          {buttons}
+        </Column>
+      ) : (
+        <ScrollView
+          horizontal
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.buttons}
+        >
+          {buttons}
+        </ScrollView>
+      )}
+      <IconButton
+        icon={isExpanded ? ChevronDown : Ellipsis}
+        label={isExpanded ? 'Fewer actions' : 'All actions'}
+        onPress={() => setIsExpanded(!isExpanded)}
+      />
+    </Row>
   );
 }
 
@@ -44,8 +60,7 @@ export function ActionsColumn({ member }: OfMember): ReactNode {
 }
 
 const useStyles = themedStyles(colors => ({
-  bar: { marginHorizontal: -space.lg },
-  buttons: { flexGrow: 1, gap: space.sm, paddingHorizontal: space.lg },
+  buttons: { flexGrow: 1, gap: space.sm },
   column: {
     width: 288,
     borderLeftWidth: 1,

@@ -5,31 +5,39 @@ import { Avatar, BackButton, Column, Row, ScreenHeader, Text } from '../../../co
 import { useMoment } from '../../../hooks/index.ts';
 import { useIsWide } from '../../../theme/index.ts';
 
-function factsOf(member: Profile, now: string): string {
+function formatFacts(member: Profile, now: string, medicine?: string): string {
   const today = dateIn(now, member.timeZone);
   return [
     ageOn(today, member.dob),
     SEX_NAMES[member.sex],
     heightText(member.heightCm, 'metric'),
     `Week ${weekOfCare(member, today)}`,
-  ].join(' · ');
+    medicine,
+  ]
+    .filter(Boolean)
+    .join(' · ');
 }
 
 interface RecordHeaderProps {
   member?: Profile;
+  medicine?: string;
   onBack?: () => void;
   /** The tabs. */
   children: ReactNode;
 }
 
-export function RecordHeader({ member, onBack, children }: RecordHeaderProps): ReactNode {
+export function RecordHeader({ member, medicine, onBack, children }: RecordHeaderProps): ReactNode {
   const { now } = useMoment();
   const isWide = useIsWide();
   if (!member) return onBack && <ScreenHeader title="Member" onBack={onBack} />;
   if (!isWide) {
     return (
       <>
-        <ScreenHeader title={member.displayName} caption={factsOf(member, now)} onBack={onBack} />
+        <ScreenHeader
+          title={member.displayName}
+          caption={formatFacts(member, now, medicine)}
+          onBack={onBack}
+        />
         {children}
       </>
     );
@@ -44,7 +52,7 @@ export function RecordHeader({ member, onBack, children }: RecordHeaderProps): R
             {member.displayName}
           </Text>
           <Text variant="secondary" color="muted">
-            {factsOf(member, now)}
+            {formatFacts(member, now, medicine)}
           </Text>
         </Column>
       </Row>

@@ -77,7 +77,7 @@ export function ProgressInsights({ member, weights }: ProgressInsightsProps): Re
         />
         <Fact
           title="BMI"
-          detail={`In the range: ${bmiBand(bmiOf(progress.currentKg, member.heightCm)).toLowerCase()}`}
+          detail={`Band: ${bmiBand(bmiOf(progress.currentKg, member.heightCm)).toLowerCase()}`}
           value={bmiText(progress.currentKg, member.heightCm)}
         />
         {doses.outOf > 0 && (
@@ -91,7 +91,7 @@ export function ProgressInsights({ member, weights }: ProgressInsightsProps): Re
           <Fact
             key={step.from}
             title={`On ${doseText(step)}`}
-            detail={datesOf(step, today)}
+            detail={`${datesOf(step, today)} · by the trend`}
             value={change(weightChangeKg(weights, step.from, step.until ?? today))}
           />
         ))}

@@ -1,7 +1,5 @@
 import {
   eachTarget,
-  formatWhole,
-  macroTargetsKcal,
   MEAL_SLOT_NAMES,
   MealSlot,
   readNumber,
@@ -9,34 +7,17 @@ import {
   type TargetKey,
   type TypedPlan,
 } from '@stepwell/domain';
-import Flame from 'lucide-react-native/icons/flame';
 import type { ReactNode } from 'react';
-import { Banner, NumberField, Row, TextField } from '../../../../components/index.ts';
+import { NumberField, Row, TextField } from '../../../../components/index.ts';
 import type { SchemaForm } from '../../../../hooks/index.ts';
 import { LinesField } from './LinesField.tsx';
+import { MacroEnergy } from './MacroEnergy.tsx';
 
 const PAIRS: TargetKey[][] = [
   ['kcalTarget', 'proteinTarget'],
   ['carbsTarget', 'fatTarget'],
   ['waterTargetMl', 'stepTarget'],
 ];
-const NOTABLE_GAP_SHARE = 0.1;
-
-function MacroEnergy({ values }: { values: TypedPlan }): ReactNode {
-  const targets = eachTarget(key => readNumber(values[key], { thousands: true }) ?? NaN);
-  const kcal = macroTargetsKcal(targets);
-  const gap = kcal - targets.kcalTarget;
-  if (kcal === 0) return null;
-  const side = `${formatWhole(Math.abs(gap))} ${gap > 0 ? 'over' : 'under'} the calorie target.`;
-  return (
-    <Banner
-      icon={Flame}
-      tone={Math.abs(gap) > targets.kcalTarget * NOTABLE_GAP_SHARE ? 'warning' : 'muted'}
-      title={`The macros add up to ${formatWhole(kcal)} kcal.`}
-      text={gap ? `That is ${side}` : ''}
-    />
-  );
-}
 
 export function CareFields({ form }: { form: SchemaForm<TypedPlan> }): ReactNode {
   return (
@@ -55,7 +36,9 @@ export function CareFields({ form }: { form: SchemaForm<TypedPlan> }): ReactNode
           ))}
         </Row>
       ))}
-      <MacroEnergy values={form.values} />
+      <MacroEnergy
+        targets={eachTarget(key => readNumber(form.values[key], { thousands: true }) ?? NaN)}
+      />
       <TextField
         label="Plan"
         placeholder="What to focus on, in words that the member will read"

@@ -32,6 +32,7 @@ import { usePublishPlan } from '../../hooks/usePublishPlan.ts';
 import { planNoun } from '../../wording.ts';
 import { ChangeList } from '../ChangeList.tsx';
 import { PlanContentCards } from '../PlanContentCards.tsx';
+import { MacroEnergy } from './MacroEnergy.tsx';
 import { NewerVersion } from './NewerVersion.tsx';
 
 const Release = z.object({
@@ -122,6 +123,7 @@ export function PublishSheet({
           <ChangeList changes={changes} />
         </Card>
       )}
+      {content.kind === 'care' && <MacroEnergy targets={content} />}
       {!!lowTargets && (
         <Card tone="warning">
           <Checkbox
