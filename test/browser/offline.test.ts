@@ -62,7 +62,7 @@ it('returns to Sign-in on a 401, and then sends what was pending', async () => {
   await clinic.db
     .sql`update sessions set expires_at = '2027-01-01' where user_id = ${member.id} and token_hash <> encode(sha256(${await member.token()}), 'hex')`;
   await app.setOffline(false);
-  await expect(app.text('Your sign-in has expired.')).toBeVisible();
+  await expect(app.text('You were signed out.')).toBeVisible();
 
   await app.signIn(member.email.toUpperCase());
   await expect.poll(() => weightsOf(member)).toEqual([99.4, 100]);

@@ -1,9 +1,17 @@
-import { adminRoutes, authRoutes, clinicRoutes, DAY_MS } from '@stepwell/domain';
+import {
+  adminRoutes,
+  authRoutes,
+  callBackRoutes,
+  clinicRoutes,
+  DAY_MS,
+  profileRoutes,
+} from '@stepwell/domain';
 import { describe, expect, it } from 'vitest';
 import { assign } from '../scenes/caseload.ts';
 import { talkIn } from '../scenes/chat.ts';
 import { aConsultation, aPractice, consultationsOf } from '../scenes/consultations.ts';
 import { answerHistory } from '../scenes/prescribing.ts';
+import { requestCallBack } from '../scenes/support.ts';
 import { connectSocket, startClinic } from '../support/clinic.ts';
 
 const clinic = await startClinic();
@@ -20,11 +28,11 @@ const listMemberIds = async query =>
 
 describe('staff accounts', () => {
   it('signs a new account in with its role', async () => {
-    const email = 'new.coach@example.com';
+    const email = 'new.agent@example.com';
     await admin.api(adminRoutes.createStaff, {
       body: {
-        role: 'coach',
-        email: ' New.Coach@Example.com',
+        role: 'support',
+        email: ' New.Agent@Example.com',
         displayName: 'Kit Low',
         takesNewMembers: false,
       },
@@ -33,7 +41,7 @@ describe('staff accounts', () => {
     const account = await clinic.api(authRoutes.verifyCode, {
       body: { email, code: clinic.mailbox.codeFor(email) },
     });
-    expect(account.role).toBe('coach');
+    expect(account.role).toBe('support');
   });
 
   it('refuses the e-mail address of a member', async () => {
@@ -130,6 +138,24 @@ describe('deactivating', () => {
     expect((await agent.send('GET', '/clinic')).status).toBe(401);
   });
 
+  it('releases an agent’s claimed call back', async () => {
+    const [agent, member] = [await clinic.addUser({ role: 'support' }), await clinic.addMember()];
+    await agent.api(callBackRoutes.claim, { params: await requestCallBack(clinic, member) });
+    await deactivate(agent);
+    expect((await member.api(callBackRoutes.list)).items).toMatchObject([
+      { status: 'requested', agentId: null },
+    ]);
+  });
+
+  it('unassigns the members of the only coach', async () => {
+    const member = await clinic.addMember();
+    await deactivate(clinic.coach);
+    expect(await member.api(profileRoutes.get)).toMatchObject({
+      assignedCoachId: null,
+      assignedDoctorId: clinic.doctor.id,
+    });
+  });
+
   it('refuses the last administrator', async () => {
     await expect(deactivate(admin)).rejects.toMatchObject({ code: 'last_admin' });
   });
@@ -154,6 +180,20 @@ it('gives a covering doctor access on the covered days only', async () => {
     statuses.push(await getRecordStatus(cover, member));
   }
   expect(statuses).toEqual([404, 200, 200, 404]);
+});
+
+it('refuses cover by a doctor who is away on those days', async () => {
+  const [first, second] = [
+    await clinic.addUser({ role: 'doctor' }),
+    await clinic.addUser({ role: 'doctor' }),
+  ];
+  const setCover = ({ id }, cover) =>
+    admin.api(adminRoutes.setCover, {
+      params: { id },
+      body: { coverId: cover.id, from: clinic.today(), to: clinic.today() },
+    });
+  await setCover(first, second);
+  await expect(setCover(second, first)).rejects.toMatchObject({ code: 'cover_overlaps' });
 });
 
 describe('workload counts', () => {

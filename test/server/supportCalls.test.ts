@@ -126,6 +126,8 @@ describe('a claim', () => {
 });
 
 describe('an outcome', () => {
+  beforeEach(() => clinic.clock.set('2027-01-07T09:00:00Z'));
+
   it('returns an unanswered call to the queue, ends an answered one, and shows in the thread', async () => {
     const callBack = await requestCallBack(clinic, member);
     await call(ana, callBack, 'no_answer');
@@ -139,6 +141,11 @@ describe('an outcome', () => {
       'Ana Reed called back, with no answer. We will try again.',
       'Ben Moss called back and got through.',
     ]);
+  });
+
+  it('does not count before the window opens', async () => {
+    await call(ana, await requestCallBack(clinic, member, { window: 2 }), 'no_answer');
+    expect(await listOf(member)).toMatchObject([{ status: 'requested', attempts: 0 }]);
   });
 
   it('counts once when sent twice', async () => {

@@ -30,7 +30,7 @@ export function Text({
       maxFontSizeMultiplier={2}
       style={[
         typeScale[variant],
-        { color: colors[color], textAlign: align, flexShrink: 1 },
+        { color: colors[color], textAlign: align, flexShrink: 1, minWidth: 0 },
         weight && { fontFamily: font[weight] },
         grow && { flex: 1 },
         style,

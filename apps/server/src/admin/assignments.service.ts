@@ -82,6 +82,15 @@ export class AssignmentsService {
     });
   }
 
+  async unassignCaseload(tx: Database, staffId: string): Promise<void> {
+    const memberIds = await listCaseloadMemberIds(tx, staffId);
+    await this.assessments.request(tx, ...memberIds);
+    await tx.sql`
+      update profiles set doctor_id = nullif(doctor_id, ${staffId}), coach_id = nullif(coach_id, ${staffId})
+      where member_id = any(${memberIds})`;
+    this.changes.for(tx, EVERY_TOPIC, memberIds);
+  }
+
   /** `toId` may be null only if the caseload is empty. */
   transferCaseload(admin: Actor, fromId: string, toId: string | null, db = this.db): Promise<void> {
     return db.transaction(async tx => {

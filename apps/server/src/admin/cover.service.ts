@@ -38,6 +38,17 @@ export class CoverService {
       const endsAt = instantAt(plusDays(to, 1), '00:00', timeZone);
       if (endsAt <= this.clock.now()) throw Problem.invalid({ to: 'Choose today or a later day.' });
 
+      // Cover is not transitive, so a doctor who is away cannot also be covering.
+      const conflicts = await tx.sql`
+        select from covers
+        where (doctor_id = ${coverId} or cover_id = ${doctorId})
+          and starts_at < ${endsAt} and ends_at > ${startsAt}`;
+      if (conflicts.length > 0)
+        throw Problem.conflict(
+          'cover_overlaps',
+          'One of these doctors would be covering while away. Choose other days or another doctor, or end that cover first.',
+        );
+
       await this.deleteCover(tx, doctorId);
       await tx.sql`
         insert into covers (doctor_id, cover_id, starts_at, ends_at)

@@ -64,17 +64,22 @@ export class StaffService {
       const { role } = await getStaffAccount(tx, id);
       // Before the transfer: the row lock waits for an onboarding that has just picked this account.
       await tx.manager.update(UserEntity, id, { deactivatedAt: this.clock.now() });
-      if (!(await tx.manager.existsBy(UserEntity, { role: 'admin', deactivatedAt: IsNull() }))) {
+      const hasColleague = await tx.manager.existsBy(UserEntity, { role, deactivatedAt: IsNull() });
+      if (role === 'admin' && !hasColleague) {
         throw Problem.conflict(
           'last_admin',
           'This is the last administrator. Add another one first.',
         );
       }
 
-      await this.assignments.transferCaseload(admin, id, toId, tx);
+      if (hasColleague) await this.assignments.transferCaseload(admin, id, toId, tx);
+      else await this.assignments.unassignCaseload(tx, id);
       if (role === 'doctor')
         await this.bookings.handOver(tx, { memberIds: [], leavingDoctorId: id });
       await tx.sql`delete from covers where ${id} in (doctor_id, cover_id)`;
+      await tx.sql`
+        update call_backs set status = 'requested', agent_id = null, held_until = null
+        where agent_id = ${id} and status = 'claimed'`;
       await this.endSessions(tx, id);
       await this.recordChange(tx, admin, 'Deactivated a staff account', id);
     });

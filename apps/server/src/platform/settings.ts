@@ -26,6 +26,7 @@ const Settings = z
       .describe('the mail server, which "serve" needs'),
     MAIL_FROM: z
       .string()
+      .regex(/[^\s<>@]+@[^\s<>@]+/, 'Give an address, as in Elm Clinic <care@example.com>.')
       .default('Stepwell <stepwell@localhost>')
       .describe('the sender of every e-mail'),
     PUBLIC_URL: z

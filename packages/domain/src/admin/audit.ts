@@ -29,7 +29,7 @@ const RECORD_PARTS: [RegExp, string][] = [
   [/summary/, 'treatment summary'],
   [/doses/, 'doses'],
   [/diary/, 'diary comments'],
-  [/receipts/, 'check-in receipts'],
+  [/receipts/, 'which check-ins are seen'],
   [/logs/, 'logs'],
   [/caseload/, 'the Caseload'],
 ];

@@ -6,7 +6,7 @@ import { ClockTime, TimeZone } from '../time/index.ts';
 const DialledNumber = z
   .string()
   .trim()
-  .regex(/^\+?[\d(][\d ().-]{1,24}$/, 'Enter a phone number in digits.');
+  .regex(/^\+?[\d(][\d ().-]{2,24}$/, 'Enter a phone number in digits.');
 
 export const Clinic = z
   .object({

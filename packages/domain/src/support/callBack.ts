@@ -111,7 +111,8 @@ export function afterCall(
   if (callBack.agentId !== agentId)
     throw Problem.conflict('not_claimed', 'Claim this call back before you log its outcome.');
   if (outcome === 'reached') return { lastCalledAt, status: 'reached' };
-  const attempts = callBack.attempts + 1;
+  // A call before the member's window does not use up an attempt.
+  const attempts = callBack.attempts + (lastCalledAt < callBack.windowStart ? 0 : 1);
   return attempts < MOST_CALL_ATTEMPTS
     ? { lastCalledAt, attempts, status: 'requested', agentId: null, heldUntil: null }
     : { lastCalledAt, attempts, status: 'unreached' };

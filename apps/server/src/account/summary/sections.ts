@@ -77,7 +77,7 @@ function prescriptionsSection({ prescriptions, doses, moment }: CareRecord, room
       return [
         formatDate(version.effectiveOn),
         `${doseText(version)} ${intervalText(version.frequencyDays)}`,
-        PRESCRIPTION_STATUS_NAMES[version.status],
+        formatStatus(version),
         outOf > 0 ? `${taken} of ${outOf}` : '',
         version.doctorName,
         shortened(version.reason, room.characters / 3),

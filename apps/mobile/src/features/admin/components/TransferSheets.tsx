@@ -2,7 +2,7 @@ import { countOf, type StaffStatus } from '@stepwell/domain';
 import type { ReactNode } from 'react';
 import { Banner, FormSheet, Text } from '../../../components/index.ts';
 import type { Bound } from '../../../hooks/index.ts';
-import { useStaffList } from '../hooks/useAdminData.ts';
+import { useStaffList, useStaffOptions } from '../hooks/useAdminData.ts';
 import { useTransferForm } from '../hooks/useAdminForms.ts';
 import { StaffChoiceField } from './StaffChoiceField.tsx';
 
@@ -42,6 +42,7 @@ export function TransferCaseloadSheet({ staff, onClose }: TransferSheetProps): R
 
 export function DeactivateSheet({ staff, onClose }: TransferSheetProps): ReactNode {
   const form = useTransferForm(staff, 'deactivate', onClose);
+  const hasColleague = Object.keys(useStaffOptions(staff.role, staff.id)).length > 0;
   const coveredDoctors = useStaffList().data?.items.filter(
     ({ cover }) => cover?.coverId === staff.id,
   );
@@ -60,7 +61,14 @@ export function DeactivateSheet({ staff, onClose }: TransferSheetProps): ReactNo
       {coveredDoctors?.map(({ id, displayName }) => (
         <Banner key={id} text={`${displayName} will be left without cover.`} />
       ))}
-      {staff.memberCount > 0 && <SuccessorField staff={staff} {...form.field('toId')} />}
+      {staff.memberCount > 0 && !hasColleague && (
+        <Banner
+          text={`Nobody can take over, so ${countOf(staff.memberCount, 'member')} will be unassigned. To avoid that, add a colleague first.`}
+        />
+      )}
+      {staff.memberCount > 0 && hasColleague && (
+        <SuccessorField staff={staff} {...form.field('toId')} />
+      )}
     </FormSheet>
   );
 }

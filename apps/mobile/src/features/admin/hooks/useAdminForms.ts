@@ -11,8 +11,18 @@ import {
   TypedClinic,
 } from '@stepwell/domain';
 import { z } from 'zod';
-import { toast } from '../../../components/index.ts';
+import { confirm, toast } from '../../../components/index.ts';
 import { type SchemaForm, useSchemaForm, useToday, useWrite } from '../../../hooks/index.ts';
+import { useStaffOptions } from './useAdminData.ts';
+
+function confirmNewEmail({ email, displayName }: NewStaff): Promise<boolean> {
+  return confirm({
+    title: 'Change the sign-in address?',
+    text: `${displayName} is signed out now, and can sign in again only with a code sent to ${email}.`,
+    action: 'Change it',
+    danger: true,
+  });
+}
 
 /** Creates an account, or edits `staff` if it is given. */
 export function useStaffForm(
@@ -32,6 +42,7 @@ export function useStaffForm(
     NewStaff,
     { role, email, displayName, qualifications: qualifications ?? '', takesNewMembers },
     async body => {
+      if (staff && staff.email !== body.email && !(await confirmNewEmail(body))) return;
       await (staff
         ? update.mutateAsync({ params: { id: staff.id }, body })
         : create.mutateAsync({ body }));
@@ -58,7 +69,9 @@ export function useTransferForm(
 ): SchemaForm<{ toId: string }> {
   const transfer = useWrite(adminRoutes.transferCaseload);
   const deactivate = useWrite(adminRoutes.deactivate);
-  const schema = SuccessorChoice.refine(({ toId }) => toId || staff.memberCount === 0, {
+  const hasColleague = Object.keys(useStaffOptions(staff.role, staff.id)).length > 0;
+  const needsSuccessor = action === 'transferCaseload' || (staff.memberCount > 0 && hasColleague);
+  const schema = SuccessorChoice.refine(({ toId }) => toId || !needsSuccessor, {
     path: ['toId'],
     error: 'Choose who takes over.',
   });

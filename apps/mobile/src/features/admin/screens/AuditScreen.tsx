@@ -29,12 +29,17 @@ export function AuditScreen(): ReactNode {
   const { actorId, subjectId } = useParams<'Audit'>() ?? {};
   const entries = useAuditEntries({ actorId, subjectId });
   const isFiltered = !!(actorId ?? subjectId);
+  const firstEntry = entries.data?.[0];
   useRefetchOnFocus();
 
   return (
     <ListScreen
       title="Audit log"
-      caption={isFiltered ? 'One person' : 'Who opened or changed what'}
+      caption={
+        isFiltered
+          ? ((actorId ? firstEntry?.actorName : firstEntry?.subjectName) ?? 'One person')
+          : 'Who opened or changed what'
+      }
       actions={
         isFiltered && (
           <LinkButton

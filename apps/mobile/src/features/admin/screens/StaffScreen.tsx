@@ -1,12 +1,9 @@
-import { countOf, hasCaseload, type StaffStatus, type Workload } from '@stepwell/domain';
+import { countOf, hasCaseload, type StaffStatus } from '@stepwell/domain';
 import Plus from 'lucide-react-native/icons/plus';
-import Users from 'lucide-react-native/icons/users';
 import { type ReactNode, useState } from 'react';
 import {
   Avatar,
-  Banner,
   Button,
-  IconDisc,
   ListRow,
   Loaded,
   RowCard,
@@ -15,7 +12,9 @@ import {
 } from '../../../components/index.ts';
 import { useClinic } from '../../../hooks/index.ts';
 import { useNavigator } from '../../../navigation/index.ts';
+import { SetupWarnings } from '../components/SetupWarnings.tsx';
 import { StaffSheet } from '../components/StaffSheet.tsx';
+import { UnassignedRow } from '../components/UnassignedRow.tsx';
 import { WorkloadTags } from '../components/WorkloadTags.tsx';
 import { useRefetchOnFocus, useStaffList } from '../hooks/useAdminData.ts';
 
@@ -36,43 +35,6 @@ function describeStaff(staff: StaffStatus): string {
   ]
     .filter(Boolean)
     .join(' · ');
-}
-
-function UnassignedWork({
-  staff,
-  unassigned,
-}: {
-  staff: StaffStatus[];
-  unassigned: Workload;
-}): ReactNode {
-  const navigator = useNavigator();
-  const hasOpenDoctor = staff.some(
-    ({ role, isActive, takesNewMembers }) => role === 'doctor' && isActive && takesNewMembers,
-  );
-  return (
-    <>
-      {!hasOpenDoctor && (
-        <Banner
-          title="No doctor takes new members."
-          text="Add one, or new members will wait under Unassigned."
-        />
-      )}
-      {unassigned.memberCount + unassigned.overdueReplyCount > 0 && (
-        <RowCard>
-          <ListRow
-            start={<IconDisc icon={Users} color="warning" />}
-            title="Unassigned"
-            detail={`${countOf(unassigned.memberCount, 'member')}, and unclaimed support chats`}
-            onPress={() =>
-              navigator.popTo('Tabs', { screen: 'Members', params: { filter: 'unassigned' } })
-            }
-          >
-            <WorkloadTags workload={unassigned} />
-          </ListRow>
-        </RowCard>
-      )}
-    </>
-  );
 }
 
 function StaffGroup({ title, staff }: { title: string; staff: StaffStatus[] }): ReactNode {
@@ -111,7 +73,8 @@ export function StaffScreen(): ReactNode {
       <Loaded query={useStaffList()} skeleton={[150, 80, 80]}>
         {({ items, unassigned }) => (
           <>
-            <UnassignedWork staff={items} unassigned={unassigned} />
+            <SetupWarnings staff={items} />
+            <UnassignedRow workload={unassigned} />
             {Object.entries(GROUP_TITLES).map(([group, title]) => (
               <StaffGroup
                 key={group}

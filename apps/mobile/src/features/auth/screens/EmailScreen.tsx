@@ -18,7 +18,7 @@ import { WelcomeArt } from '../components/WelcomeArt.tsx';
 import { useAuth } from '../hooks/useAuth.ts';
 
 const ENDINGS = {
-  expired: 'Your sign-in has expired. Sign in again to carry on; nothing has been lost.',
+  expired: 'You were signed out. Sign in again to carry on; nothing has been lost.',
   deleted: 'Your account and all of its data have been deleted.',
 };
 

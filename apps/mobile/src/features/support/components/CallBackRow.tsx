@@ -1,15 +1,40 @@
-import { CALL_TOPIC_NAMES, type CallBack, countOf, dayAndTimeInSentence, firstName, type Instant } from '@stepwell/domain';
+import {
+  CALL_TOPIC_NAMES,
+  type CallBack,
+  countOf,
+  dayAndTimeInSentence,
+  firstName,
+  type Instant,
+} from '@stepwell/domain';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Clock from 'lucide-react-native/icons/clock';
 import { type ReactNode, useState } from 'react';
-import { Avatar, Column, Divider, Icon, LinkButton, Row, Tag, Text, Touchable } from '../../../components/index.ts';
+import {
+  Avatar,
+  Column,
+  Divider,
+  Icon,
+  LinkButton,
+  Row,
+  Tag,
+  Text,
+  Touchable,
+} from '../../../components/index.ts';
 import { useMoment, useSession } from '../../../hooks/index.ts';
 import { radius, space, themedStyles } from '../../../theme/index.ts';
 import { callWindowText } from '../words.ts';
 import { CallBackActions } from './CallBackActions.tsx';
 
-function StateTags({ callBack, isMine, now }: { callBack: CallBack; isMine: boolean; now: Instant }): ReactNode {
+function StateTags({
+  callBack,
+  isMine,
+  now,
+}: {
+  callBack: CallBack;
+  isMine: boolean;
+  now: Instant;
+}): ReactNode {
   const { windowStart, windowEnd, agentName } = callBack;
   if (now < windowStart && !agentName) return null;
   return (
@@ -21,7 +46,13 @@ function StateTags({ callBack, isMine, now }: { callBack: CallBack; isMine: bool
   );
 }
 
-export function CallBackRow({ callBack, onOpenChat }: { callBack: CallBack; onOpenChat: () => void }): ReactNode {
+export function CallBackRow({
+  callBack,
+  onOpenChat,
+}: {
+  callBack: CallBack;
+  onOpenChat: () => void;
+}): ReactNode {
   const { memberName, note, attempts, lastCalledAt } = callBack;
   const styles = useStyles();
   const moment = useMoment();
@@ -31,7 +62,12 @@ export function CallBackRow({ callBack, onOpenChat }: { callBack: CallBack; onOp
   return (
     <Column>
       <Divider />
-      <Touchable namedByContent aria-expanded={expanded} onPress={() => setChosen(!expanded)} style={styles.head}>
+      <Touchable
+        namedByContent
+        aria-expanded={expanded}
+        onPress={() => setChosen(!expanded)}
+        style={styles.head}
+      >
         <Avatar name={memberName} tone="muted" size={42} />
         <Column grow gap="xxs">
           <Text weight="semibold">{memberName}</Text>
@@ -49,7 +85,7 @@ export function CallBackRow({ callBack, onOpenChat }: { callBack: CallBack; onOp
             {!!note && <Text variant="secondary">{`“${note}”`}</Text>}
             {!!lastCalledAt && (
               <Text variant="secondary" color="muted">
-                {`${countOf(attempts, 'unanswered call')}, last ${dayAndTimeInSentence(lastCalledAt, moment)}`}
+                {`${countOf(Math.max(1, attempts), 'unanswered call')}, last ${dayAndTimeInSentence(lastCalledAt, moment)}`}
               </Text>
             )}
           </Column>
@@ -57,7 +93,11 @@ export function CallBackRow({ callBack, onOpenChat }: { callBack: CallBack; onOp
             <Text variant="label" selectable>
               {callBack.phone}
             </Text>
-            <LinkButton text="Open chat" label={`Open chat with ${memberName}`} onPress={onOpenChat} />
+            <LinkButton
+              text="Open chat"
+              label={`Open chat with ${memberName}`}
+              onPress={onOpenChat}
+            />
           </Row>
           <CallBackActions callBack={callBack} />
         </Column>
