@@ -56,6 +56,14 @@ describe('sending', () => {
     expect((await listMessages(member, threadId)).items.map(({ seq }) => seq)).toEqual([1, 2]);
   });
 
+  it('acknowledges a resend with the message that is already stored', async () => {
+    const { member, threadId } = await createThread();
+    const socket = await connectAs(member);
+    const payload = { threadId, text: 'Hi', clientId: 'a' };
+    const first = await socket.emitWithAck('message', payload);
+    expect(await socket.emitWithAck('message', payload)).toEqual(first);
+  });
+
   it.each([
     ['blank', '  ', 'Write a message.'],
     ['over 4,000 characters', 'x'.repeat(4001), 'Use at most 4,000 characters.'],

@@ -36,10 +36,8 @@ export function WorklistRow({ entry, isOpen, onOpen }: WorklistRowProps): ReactN
   const unshown = entry.flags.length - FLAGS_SHOWN;
   return (
     <PersonRow name={entry.displayName} isSelected={isOpen} onPress={() => onOpen(entry.userId)}>
-      <Row align="baseline">
-        <Text weight="semibold" grow>
-          {entry.displayName}
-        </Text>
+      <Row wrap align="baseline" justify="space-between" style={{ rowGap: 0 }}>
+        <Text weight="semibold">{entry.displayName}</Text>
         <Text variant="caption" color="muted">
           {!isWide && 'Last log '}
           <Text variant="caption" weight="medium">

@@ -12,7 +12,8 @@ function formatFacts(member: Profile, now: string, medicine?: string): string {
     SEX_NAMES[member.sex],
     heightText(member.heightCm, 'metric'),
     `Week ${weekOfCare(member, today)}`,
-    medicine,
+    // Non-breaking spaces keep the amount on one line with its unit.
+    medicine?.replaceAll(' ', '\u00A0'),
   ]
     .filter(Boolean)
     .join(' · ');
