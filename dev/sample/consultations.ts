@@ -26,27 +26,85 @@ type SampleVisit = [
 ];
 
 const VISITS: SampleVisit[] = [
-  ['Maya', 63, '10:00', 'video', 'question', 'I am nervous about doing the injections properly.', {
-    notes: 'Watched injection technique on camera; no concerns. Went through storage and warning signs.',
-    summary: 'Your technique is fine. Keep changing the injection site, and weigh yourself a few mornings a week.',
-  }],
-  ['Maya', 28, '10:30', 'phone', 'side_effects', 'I feel sick on the day after my dose.', {
-    notes: 'Nausea for about a day after each dose. No vomiting or abdominal pain; fluids adequate. Review in a month.',
-    summary: 'We talked about the nausea after your dose. Try smaller meals that day and sip water often. Tell us at once if you cannot keep fluids down.',
-  }],
+  [
+    'Maya',
+    63,
+    '10:00',
+    'video',
+    'question',
+    'I am nervous about doing the injections properly.',
+    {
+      notes:
+        'Watched injection technique on camera; no concerns. Went through storage and warning signs.',
+      summary:
+        'Your technique is fine. Keep changing the injection site, and weigh yourself a few mornings a week.',
+    },
+  ],
+  [
+    'Maya',
+    28,
+    '10:30',
+    'phone',
+    'side_effects',
+    'I feel sick on the day after my dose.',
+    {
+      notes:
+        'Nausea for about a day after each dose. No vomiting or abdominal pain; fluids adequate. Review in a month.',
+      summary:
+        'We talked about the nausea after your dose. Try smaller meals that day and sip water often. Tell us at once if you cannot keep fluids down.',
+    },
+  ],
   ['Maya', -5, '10:30', 'video', 'progress', 'I would like to go over my first three months.'],
-  ['Hugo', 21, '11:00', 'video', 'side_effects', 'The stomach cramps have not settled.', {
-    notes: 'Cramping for three weeks, no red flags today. Bloods requested.',
-    summary: 'I have asked for blood tests. We will speak again once the results are back.',
-  }],
+  [
+    'Hugo',
+    21,
+    '11:00',
+    'video',
+    'side_effects',
+    'The stomach cramps have not settled.',
+    {
+      notes: 'Cramping for three weeks, no red flags today. Bloods requested.',
+      summary: 'I have asked for blood tests. We will speak again once the results are back.',
+    },
+  ],
   ['Lena', 12, '09:30', 'phone', 'progress', '', { outcome: 'not_attended' }],
   ['Greta', 1, '11:00', 'video', 'progress', 'My weight has not moved for six weeks.'],
   ['Owen', 0, '15:00', 'video', 'progress', 'Can I start swimming again?'],
-  ['Tomas', 0, '16:20', 'phone', 'side_effects', 'I am hardly hungry and get dizzy when I stand up.'],
-  ['Asha', -1, '09:40', 'video', 'question', 'I have just joined and would like to know what comes next.'],
+  [
+    'Tomas',
+    0,
+    '16:20',
+    'phone',
+    'side_effects',
+    'I am hardly hungry and get dizzy when I stand up.',
+  ],
+  [
+    'Asha',
+    -1,
+    '09:40',
+    'video',
+    'question',
+    'I have just joined and would like to know what comes next.',
+  ],
   ['Omar', -4, '11:20', 'video', 'progress', ''],
-  ['Felix', -3, '14:00', 'video', 'question', 'I fly to Lisbon next month. How do I keep the pens cool?', 'unanswered'],
-  ['Priya', -2, '14:40', 'phone', 'side_effects', 'I have put off my doses because of the nausea.', 'unanswered'],
+  [
+    'Felix',
+    -3,
+    '14:00',
+    'video',
+    'question',
+    'I fly to Lisbon next month. How do I keep the pens cool?',
+    'unanswered',
+  ],
+  [
+    'Priya',
+    -2,
+    '14:40',
+    'phone',
+    'side_effects',
+    'I have put off my doses because of the nausea.',
+    'unanswered',
+  ],
 ];
 
 export function consultations(story: Story, { doctor, members }: Cast): void {
@@ -75,7 +133,8 @@ export function consultations(story: Story, { doctor, members }: Cast): void {
     doctor.api(routes.setHours, {
       body: {
         timeZone: story.moment.timeZone,
-        introduction: 'I have worked in weight and diabetes care for twelve years. No question is too small.',
+        introduction:
+          'I have worked in weight and diabetes care for twelve years. No question is too small.',
         slotMinutes: 20,
         modes: ['video', 'phone'],
         noticeHours: 12,

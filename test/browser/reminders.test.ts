@@ -10,7 +10,8 @@ import { logDose } from './steps/treatment.ts';
 const clinic = await startBrowserClinic();
 beforeEach(() => clinic.travelTo('2027-01-07T08:00:00Z'));
 
-const expectFirst = (app, kind) => expect.poll(async () => (await remindersOf(app, kind))[0]?.slice(0, 16));
+const expectFirst = (app, kind) =>
+  expect.poll(async () => (await remindersOf(app, kind))[0]?.slice(0, 16));
 
 it('acceptance 5: a weekly prescription from today shows the next dose, and reminds at the set time', async () => {
   const member = await clinic.addMember({ displayName: 'Pat Newly' });
@@ -54,8 +55,12 @@ it('keeps other reminders through a pause, follows a visit, and cancels all at s
   await expectFirst(app, 'dose').toBeUndefined();
   await expectFirst(app, 'water').toBe('2027-01-07T11:00');
 
-  const visit = await aConsultation(clinic, member, 'confirmed', { slotStart: '2027-01-12T10:00:00Z' });
-  await expect.poll(() => remindersOf(app, 'visit')).toEqual(['2027-01-11T10:00:00.000Z', '2027-01-12T09:45:00.000Z']);
+  const visit = await aConsultation(clinic, member, 'confirmed', {
+    slotStart: '2027-01-12T10:00:00Z',
+  });
+  await expect
+    .poll(() => remindersOf(app, 'visit'))
+    .toEqual(['2027-01-11T10:00:00.000Z', '2027-01-12T09:45:00.000Z']);
   await move(clinic.doctor, 'cancel', visit);
   await expectFirst(app, 'visit').toBeUndefined();
 
@@ -77,7 +82,9 @@ it('says that reminders won’t appear when notifications are denied', async () 
   const calls = await app.page.evaluate(() => {
     globalThis.testPorts.notifier.allowed = 'granted';
     globalThis.document.dispatchEvent(new Event('visibilitychange'));
-    return globalThis.testPorts.notifier.calls.flatMap(([call]) => (call === 'schedule' ? [] : call));
+    return globalThis.testPorts.notifier.calls.flatMap(([call]) =>
+      call === 'schedule' ? [] : call,
+    );
   });
   expect(calls).toEqual(['requestPermission', 'openSettings']);
   await expect(app.text('Reminders won’t appear.')).toBeHidden();

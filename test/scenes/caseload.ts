@@ -31,5 +31,6 @@ export function weighIn(clinic, member, weightKg) {
 /** Gives the member to this doctor, or to none. */
 export async function assign(clinic, member, doctor) {
   await clinic.db.sql`update profiles set doctor_id = ${doctor?.id} where member_id = ${member.id}`;
-  await clinic.db.sql`update member_records set assess_at = ${clinic.clock.now()} where member_id = ${member.id}`;
+  await clinic.db
+    .sql`update member_records set assess_at = ${clinic.clock.now()} where member_id = ${member.id}`;
 }

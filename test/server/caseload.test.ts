@@ -75,10 +75,12 @@ it('pages through own and covered members once each, with one audit entry a requ
     members.push(await join('Same Name'));
     await assign(clinic, members.at(-1), staff);
   }
-  await clinic.db.sql`insert into covers values (${away.id}, ${doctor.id}, '2027-01-01', '2027-01-10')`;
+  await clinic.db
+    .sql`insert into covers values (${away.id}, ${doctor.id}, '2027-01-01', '2027-01-10')`;
 
   const pages = [await pageOf(doctor, { limit: 2 })];
-  while (pages.at(-1).next) pages.push(await pageOf(doctor, { limit: 2, cursor: pages.at(-1).next }));
+  while (pages.at(-1).next)
+    pages.push(await pageOf(doctor, { limit: 2, cursor: pages.at(-1).next }));
   expect(pages.map(({ items }) => items.length)).toEqual([2, 2, 1]);
   expect(pages.flatMap(({ items }) => items.map(({ userId }) => userId)).sort()).toEqual(
     members.map(({ id }) => id).sort(),

@@ -116,8 +116,13 @@ describe('an urgent flag', () => {
   it('outlives its report, cannot be snoozed, and clears by hand', async () => {
     const { type, id } = await report();
     await wait(1);
-    await member.api(logRoutes.remove, { params: { type, id }, query: { editedAt: clinic.clock.now() } });
-    await expect(snooze(doctor, 'urgent_symptom', 1)).rejects.toMatchObject({ code: 'urgent_flag' });
+    await member.api(logRoutes.remove, {
+      params: { type, id },
+      query: { editedAt: clinic.clock.now() },
+    });
+    await expect(snooze(doctor, 'urgent_symptom', 1)).rejects.toMatchObject({
+      code: 'urgent_flag',
+    });
     expect(await countFor(doctor)).toMatchObject({ open: 1, unopened: 1 });
 
     await resolveFlag(doctor, member, 'urgent_symptom');
@@ -128,7 +133,8 @@ describe('an urgent flag', () => {
 
   it('e-mails the doctor and their cover at once, and the administrator after 30 minutes unopened', async () => {
     const cover = await clinic.addUser({ role: 'doctor' });
-    await clinic.db.sql`insert into covers values (${doctor.id}, ${cover.id}, '2027-01-01', '2030-01-01')`;
+    await clinic.db
+      .sql`insert into covers values (${doctor.id}, ${cover.id}, '2027-01-01', '2030-01-01')`;
     await report();
     await wait(0);
     expect([doctor, cover].flatMap(alertsTo)).toEqual(Array(2).fill('a member needs you now'));

@@ -23,9 +23,19 @@ describe('logging a dose', () => {
     const { member, prescriptionId } = await aMemberOnTreatment({ timeZone: 'Pacific/Auckland' });
     const dueAt = '2027-01-13T20:00:00.000Z';
     clinic.clock.set(dueAt);
-    const saved = await member.log('dose', 'second', { prescriptionId, dueAt, takenAt: dueAt, doseMg: 99, status: 'taken' });
+    const saved = await member.log('dose', 'second', {
+      prescriptionId,
+      dueAt,
+      takenAt: dueAt,
+      doseMg: 99,
+      status: 'taken',
+    });
     expect(saved).toMatchObject({ doseMg: 0.25, dueDate: '2027-01-14' });
-    expect(await dosesOf(member)).toMatchObject([{ status: 'missed' }, { status: 'taken', doseMg: 0.25, dueAt }, { status: 'due' }]);
+    expect(await dosesOf(member)).toMatchObject([
+      { status: 'missed' },
+      { status: 'taken', doseMg: 0.25, dueAt },
+      { status: 'due' },
+    ]);
   });
 
   it.each([
@@ -36,12 +46,20 @@ describe('logging a dose', () => {
     ['status', { status: 'missed' }],
   ])('refuses at %s: %o', async (field, fields) => {
     const { member } = await aMemberOnTreatment();
-    await expect(takeDose(clinic, member, fields)).rejects.toMatchObject({ status: 400, errors: { [field]: expect.any(String) } });
+    await expect(takeDose(clinic, member, fields)).rejects.toMatchObject({
+      status: 400,
+      errors: { [field]: expect.any(String) },
+    });
   });
 
   it('refuses another member’s prescription', async () => {
-    const [{ member }, { prescriptionId }] = [await aMemberOnTreatment(), await aMemberOnTreatment()];
-    await expect(takeDose(clinic, member, { prescriptionId })).rejects.toMatchObject({ status: 400 });
+    const [{ member }, { prescriptionId }] = [
+      await aMemberOnTreatment(),
+      await aMemberOnTreatment(),
+    ];
+    await expect(takeDose(clinic, member, { prescriptionId })).rejects.toMatchObject({
+      status: 400,
+    });
   });
 });
 
@@ -51,12 +69,14 @@ describe('flags', () => {
     const readersAt = async instant => {
       clinic.clock.set(instant);
       await clinic.settle();
-      return clinic.db.sql`select reader from flags where member_id = ${member.id} and kind = 'missed_dose'`;
+      return clinic.db
+        .sql`select reader from flags where member_id = ${member.id} and kind = 'missed_dose'`;
     };
     expect(await readersAt('2027-01-09T08:58:00Z')).toHaveLength(0);
     expect(await readersAt('2027-01-09T09:00:00Z')).toHaveLength(2);
     await takeDose(clinic, member, { takenAt: '2027-01-07T09:05:00Z' });
-    for (const staff of [doctor, coach]) expect(await flagKindsOf(staff, member)).not.toContain('missed_dose');
+    for (const staff of [doctor, coach])
+      expect(await flagKindsOf(staff, member)).not.toContain('missed_dose');
   });
 
   it('flags a duplicate until the member deletes it', async () => {
@@ -71,7 +91,12 @@ describe('flags', () => {
   it('keeps and flags a dose from a phone that had not heard of a pause', async () => {
     const { member, prescriptionId } = await aMemberOnTreatment();
     await prescribe(clinic, member, { status: 'paused' });
-    await member.log('dose', 'late', { prescriptionId, dueDate: '2027-01-07', status: 'taken', takenAt: clinic.clock.now() });
+    await member.log('dose', 'late', {
+      prescriptionId,
+      dueDate: '2027-01-07',
+      status: 'taken',
+      takenAt: clinic.clock.now(),
+    });
     expect(await dosesOf(member)).toMatchObject([{ status: 'taken' }]);
     expect(await flagKindsOf(doctor, member)).toContain('dose_after_change');
   });
@@ -81,9 +106,16 @@ describe('flags', () => {
     await reportSymptom(clinic, member, 'nausea', 'moderate');
     await reportSymptom(clinic, member, 'vision_change');
     const record = { type: 'symptom', id: 'sick', editedAt: clinic.clock.now() };
-    const changes = [{ ...record, date: '2027-01-07', symptom: 'vomiting', severity: 'severe' }, { ...record, deleted: true }];
+    const changes = [
+      { ...record, date: '2027-01-07', symptom: 'vomiting', severity: 'severe' },
+      { ...record, deleted: true },
+    ];
     await member.api(logRoutes.push, { body: { changes } });
-    const urgent = async () => (await flagsOf(doctor, member)).filter(({ urgency }) => urgency === 'urgent').map(({ text }) => text).sort();
+    const urgent = async () =>
+      (await flagsOf(doctor, member))
+        .filter(({ urgency }) => urgency === 'urgent')
+        .map(({ text }) => text)
+        .sort();
     expect(await urgent()).toEqual(['Changed vision, 7 Jan', 'Severe vomiting, 7 Jan']);
 
     await resolveFlag(doctor, member, 'urgent_symptom');
@@ -102,7 +134,9 @@ describe('flags', () => {
 });
 
 it('refuses a side effect without its severity', async () => {
-  await expect(reportSymptom(clinic, await clinic.addMember(), 'nausea')).rejects.toMatchObject({ errors: { severity: expect.any(String) } });
+  await expect(reportSymptom(clinic, await clinic.addMember(), 'nausea')).rejects.toMatchObject({
+    errors: { severity: expect.any(String) },
+  });
 });
 
 it('gives a receipt only for this member’s reports that the doctor names', async () => {
@@ -111,7 +145,14 @@ it('gives a receipt only for this member’s reports that the doctor names', asy
   const foreign = await reportSymptom(clinic, other, 'nausea', 'mild');
   await reportSymptom(clinic, member, 'headache', 'mild');
   const params = { id: member.id };
-  await doctor.api(treatmentRoutes.markSeen, { params, body: { reportIds: [seen.id, seen.id, foreign.id] } });
-  expect((await member.api(treatmentRoutes.receipts, { params })).items).toMatchObject([{ reportId: seen.id }]);
-  expect((await other.api(treatmentRoutes.receipts, { params: { id: other.id } })).items).toEqual([]);
+  await doctor.api(treatmentRoutes.markSeen, {
+    params,
+    body: { reportIds: [seen.id, seen.id, foreign.id] },
+  });
+  expect((await member.api(treatmentRoutes.receipts, { params })).items).toMatchObject([
+    { reportId: seen.id },
+  ]);
+  expect((await other.api(treatmentRoutes.receipts, { params: { id: other.id } })).items).toEqual(
+    [],
+  );
 });

@@ -1,6 +1,15 @@
 import { z } from 'zod';
 import { Id, optional, requiredText, text } from '../api/index.ts';
-import { ClockTime, DAY_MS, Instant, instantAt, type Moment, msBetween, PlainDate, type WallClock } from '../time/index.ts';
+import {
+  ClockTime,
+  DAY_MS,
+  Instant,
+  instantAt,
+  type Moment,
+  msBetween,
+  PlainDate,
+  type WallClock,
+} from '../time/index.ts';
 import { VisitMode, VisitOutcome, VisitTopic } from './consultation.ts';
 import { SlotMinutes } from './hours.ts';
 
@@ -27,7 +36,9 @@ export function slotStartError(slotStart: Instant, now: Instant): string | undef
 export function typedSlotStarts({ now, timeZone }: Moment): z.ZodType<Instant[], WallClock[]> {
   return z.array(z.object({ date: z.string(), time: z.string() })).transform((typed, context) => {
     const starts = typed
-      .filter(({ date, time }) => PlainDate.safeParse(date).success && ClockTime.safeParse(time).success)
+      .filter(
+        ({ date, time }) => PlainDate.safeParse(date).success && ClockTime.safeParse(time).success,
+      )
       .map(({ date, time }) => instantAt(date, time, timeZone));
     const error =
       starts.length < typed.length

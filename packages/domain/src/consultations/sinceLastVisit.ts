@@ -36,10 +36,12 @@ function gravityOf(report: Report): number {
 export function symptomsAtWorst(
   reports: readonly Report[],
 ): { worst: Report; count: number; lastOn: PlainDate }[] {
-  const symptoms = groups(reports.filter(hasSymptom), ({ symptom }) => symptom).map(([, alike]) => ({
-    worst: greatest(alike, gravityOf) as Report,
-    count: alike.length,
-    lastOn: (alike.at(-1) as Report).date,
-  }));
+  const symptoms = groups(reports.filter(hasSymptom), ({ symptom }) => symptom).map(
+    ([, alike]) => ({
+      worst: greatest(alike, gravityOf) as Report,
+      count: alike.length,
+      lastOn: (alike.at(-1) as Report).date,
+    }),
+  );
   return sort(symptoms, ({ worst }) => -gravityOf(worst));
 }

@@ -4,7 +4,9 @@ import { planReminders } from './plan.ts';
 
 const plan = (course, visits = []) => planReminders({ ...course, visits }, course.moment);
 const times = (course, kind, visits) =>
-  plan(course, visits).filter(reminder => reminder.kind === kind).map(({ at }) => at.slice(5, 16));
+  plan(course, visits)
+    .filter(reminder => reminder.kind === kind)
+    .map(({ at }) => at.slice(5, 16));
 
 it('sets months of weekly reminders at once, and a notice for when they run out', () => {
   const course = new Course('2027-01-11 08:00').prescribe();
@@ -23,8 +25,13 @@ it('keeps every kind at its local time across a clock change', () => {
 it('shares 48 slots so that water crowds out neither doses, visits nor a weekly weigh-in', () => {
   const course = dailyCourse().remind('07:00', { kind: 'weigh_in', weekday: 0 });
   for (let hour = 10; hour < 18; hour += 1) course.remind(`${hour}:00`, { kind: 'water' });
-  const visits = ['20', '21', '25'].map(day => ({ status: 'confirmed', slotStart: `2027-01-${day}T10:00:00.000Z` }));
-  const counts = ['dose', 'visit', 'weigh_in', 'water', 'closing'].map(kind => times(course, kind, visits).length);
+  const visits = ['20', '21', '25'].map(day => ({
+    status: 'confirmed',
+    slotStart: `2027-01-${day}T10:00:00.000Z`,
+  }));
+  const counts = ['dose', 'visit', 'weigh_in', 'water', 'closing'].map(
+    kind => times(course, kind, visits).length,
+  );
   expect(counts).toEqual([28, 4, 1, 14, 1]);
   expect(times(course, 'closing', visits)).toEqual(['01-12T16:00']);
 });
@@ -54,7 +61,10 @@ it('sets nothing for reminders that are turned off', () => {
 });
 
 it('reminds a day and 15 minutes before a confirmed visit only', () => {
-  const visits = ['requested', 'confirmed', 'cancelled'].map((status, index) => ({ status, slotStart: `2027-01-12T1${index}:00:00.000Z` }));
+  const visits = ['requested', 'confirmed', 'cancelled'].map((status, index) => ({
+    status,
+    slotStart: `2027-01-12T1${index}:00:00.000Z`,
+  }));
   const course = new Course('2027-01-07 08:00');
   expect(times(course, 'visit', visits)).toEqual(['01-11T11:00', '01-12T10:45']);
   expect(times(course.at('2027-01-12 08:00'), 'visit', visits)).toEqual(['01-12T10:45']);

@@ -9,14 +9,19 @@ const needsConfirming = (course, time) => !!doseTooNear(course.doses(), course.i
 
 describe('the dose that logging answers', () => {
   it('is today’s, even before its time', () => {
-    expect(toAnswer(weeklyCourse().remind('20:00').at('2027-01-14 17:30')).dueDate).toBe('2027-01-14');
+    expect(toAnswer(weeklyCourse().remind('20:00').at('2027-01-14 17:30')).dueDate).toBe(
+      '2027-01-14',
+    );
   });
 
   it('is otherwise the latest that fell due, and never the next', () => {
     const course = weeklyCourse().at('2027-01-13 22:00');
     expect(toAnswer(course)).toMatchObject({ dueDate: '2027-01-07', status: 'missed' });
     expect(justMissed(course.doses(), course.moment).dueDate).toBe('2027-01-07');
-    expect(toAnswer(course.take('2027-01-07'))).toMatchObject({ dueDate: '2027-01-07', status: 'taken' });
+    expect(toAnswer(course.take('2027-01-07'))).toMatchObject({
+      dueDate: '2027-01-07',
+      status: 'taken',
+    });
     expect(justMissed(course.doses(), course.moment)).toBeUndefined();
   });
 
@@ -51,7 +56,8 @@ it('does not put forward yesterday’s open dose once today’s is taken', () =>
 
 it('records the amount that was in force when the dose was taken', () => {
   const course = weeklyCourse().at('2027-01-08 10:00').prescribe({ doseMg: 0.5 });
-  const amountAt = time => versionTaken(toAnswer(course), course.versions, course.instant(time), 'UTC').doseMg;
+  const amountAt = time =>
+    versionTaken(toAnswer(course), course.versions, course.instant(time), 'UTC').doseMg;
   expect([amountAt('2027-01-07 09:00'), amountAt('2027-01-08 10:00')]).toEqual([0.25, 0.5]);
 });
 

@@ -52,13 +52,22 @@ export class Course implements TreatmentFacts {
     const order = { ...unchanged, startDate: this.moment.today, firstDoseOn: null, ...change };
     const version = this.versions.length + 1;
     const record = { id: `v${version}`, version, createdAt: this.now };
-    this.versions.push({ ...order, ...timingOf(order, this.versions, this.moment), ...record } as Prescription);
+    this.versions.push({
+      ...order,
+      ...timingOf(order, this.versions, this.moment),
+      ...record,
+    } as Prescription);
     return this;
   }
 
   take(dueDate = this.moment.today, more: Partial<Log<'dose'>> = {}): this {
     const { prescriptionId = 'v1' } = this.doses().find(dose => dose.dueDate === dueDate) ?? {};
-    const record = { id: `dose-${this.answers.length}`, editedAt: this.now, prescriptionId, dueDate };
+    const record = {
+      id: `dose-${this.answers.length}`,
+      editedAt: this.now,
+      prescriptionId,
+      dueDate,
+    };
     const blanks = { doseMg: null, dueAt: null, site: null, reason: null };
     this.answers.push({ ...record, ...blanks, status: 'taken', takenAt: this.now, ...more });
     return this;
@@ -88,5 +97,7 @@ export function weeklyCourse(order: Partial<Prescription> = {}): Course {
 
 /** Saxenda 0.6 mg each day from Monday 11 January. */
 export function dailyCourse(time = '09:00'): Course {
-  return new Course('2027-01-11 08:00').remind(time).prescribe({ medicine: 'Saxenda', doseMg: 0.6, frequencyDays: 1 });
+  return new Course('2027-01-11 08:00')
+    .remind(time)
+    .prescribe({ medicine: 'Saxenda', doseMg: 0.6, frequencyDays: 1 });
 }

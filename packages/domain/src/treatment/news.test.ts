@@ -19,7 +19,9 @@ it('does not let a hold hide an unread change or its note', () => {
 });
 
 it('mentions a cancelled change only to a member who had read it', () => {
-  const course = weeklyCourse().prescribe({ doseMg: 0.5, startDate: '2027-02-04', note: 'Up' }).prescribe({ doseMg: 0.25 });
+  const course = weeklyCourse()
+    .prescribe({ doseMg: 0.5, startDate: '2027-02-04', note: 'Up' })
+    .prescribe({ doseMg: 0.25 });
   expect(newsOf(course, 1)).toEqual(['v1', 'v3']);
   expect(newsOf(course, 2)).toEqual(['v2', 'v3']);
 });

@@ -11,7 +11,11 @@ describe('dose states', () => {
 
   it('lets a missed dose be taken or skipped, and leaves the schedule where it was', () => {
     const course = weeklyCourse().at('2027-01-17 12:00').skip('2027-01-07').take('2027-01-14');
-    expect(course.lines()).toEqual(['01-07 09:00 0.25 skipped', '01-14 09:00 0.25 taken', '01-21 09:00 0.25 due']);
+    expect(course.lines()).toEqual([
+      '01-07 09:00 0.25 skipped',
+      '01-14 09:00 0.25 taken',
+      '01-21 09:00 0.25 due',
+    ]);
   });
 
   it('lets taken beat skipped, and keeps two taken for one date but counts them once', () => {
@@ -52,7 +56,9 @@ describe('a change', () => {
   });
 
   it('waits for its start date, and is cancelled by a change made before then', () => {
-    const course = weeklyCourse().at('2027-01-07 08:30').prescribe({ doseMg: 0.5, startDate: '2027-01-14' });
+    const course = weeklyCourse()
+      .at('2027-01-07 08:30')
+      .prescribe({ doseMg: 0.5, startDate: '2027-01-14' });
     expect(course.lines(2)).toEqual(['01-07 09:00 0.25 due', '01-14 09:00 0.5 due']);
     expect(course.prescribe({ doseMg: 0.25 }).lines(2)[1]).toBe('01-14 09:00 0.25 due');
   });
@@ -65,7 +71,9 @@ describe('a change', () => {
   it('has nothing due before a first dose that the doctor has put off', () => {
     const weekly = weeklyCourse().at('2027-01-07 08:30').prescribe({ firstDoseOn: '2027-01-14' });
     expect(weekly.lines()).toEqual(['01-14 09:00 0.25 due']);
-    const daily = dailyCourse().at('2027-01-11 08:30').prescribe({ doseMg: 1.2, firstDoseOn: '2027-01-14' });
+    const daily = dailyCourse()
+      .at('2027-01-11 08:30')
+      .prescribe({ doseMg: 1.2, firstDoseOn: '2027-01-14' });
     expect(daily.lines()).toEqual(['01-14 09:00 1.2 due']);
   });
 });
@@ -76,7 +84,10 @@ describe.each(['paused', 'ended'])('once %s', status => {
   it('withdraws the open dose, keeps the missed one, and has no more until a restart', () => {
     const course = stopped().at('2027-02-02 08:00');
     expect(course.lines()).toEqual(['01-07 09:00 0.25 missed']);
-    expect(course.prescribe().lines(2).slice(1)).toEqual(['02-02 09:00 0.25 due', '02-09 09:00 0.25 due']);
+    expect(course.prescribe().lines(2).slice(1)).toEqual([
+      '02-02 09:00 0.25 due',
+      '02-09 09:00 0.25 due',
+    ]);
   });
 
   it('keeps a dose from a phone that had not heard', () => {
@@ -93,23 +104,48 @@ describe.each(['paused', 'ended'])('once %s', status => {
 describe('dose times', () => {
   it('keeps 20:00 across a clock change', () => {
     const course = new Course('2027-03-25 08:00', 'Europe/Berlin').remind('20:00').prescribe();
-    expect(course.doses(2).map(({ dueAt }) => dueAt)).toEqual(['2027-03-25T19:00:00.000Z', '2027-04-01T18:00:00.000Z']);
+    expect(course.doses(2).map(({ dueAt }) => dueAt)).toEqual([
+      '2027-03-25T19:00:00.000Z',
+      '2027-04-01T18:00:00.000Z',
+    ]);
   });
 
   it('has one dose on a day whose dose time is skipped or repeated', () => {
-    const daily = (start, time) => new Course(start, 'America/New_York').remind(time).prescribe({ frequencyDays: 1 });
-    expect(daily('2027-03-14 00:00', '02:30').lines(2)).toEqual(['03-14 03:30 0.25 due', '03-15 02:30 0.25 due']);
-    expect(daily('2027-11-07 00:00', '01:30').lines(2)).toEqual(['11-07 01:30 0.25 due', '11-08 01:30 0.25 due']);
+    const daily = (start, time) =>
+      new Course(start, 'America/New_York').remind(time).prescribe({ frequencyDays: 1 });
+    expect(daily('2027-03-14 00:00', '02:30').lines(2)).toEqual([
+      '03-14 03:30 0.25 due',
+      '03-15 02:30 0.25 due',
+    ]);
+    expect(daily('2027-11-07 00:00', '01:30').lines(2)).toEqual([
+      '11-07 01:30 0.25 due',
+      '11-08 01:30 0.25 due',
+    ]);
   });
 
   it('moves only open and later doses', () => {
-    const course = weeklyCourse().at('2027-01-14 09:05').take().at('2027-01-22 12:00').remind('19:00');
-    expect(course.lines()).toEqual(['01-07 09:00 0.25 missed', '01-14 09:00 0.25 taken', '01-21 19:00 0.25 due', '01-28 19:00 0.25 due']);
+    const course = weeklyCourse()
+      .at('2027-01-14 09:05')
+      .take()
+      .at('2027-01-22 12:00')
+      .remind('19:00');
+    expect(course.lines()).toEqual([
+      '01-07 09:00 0.25 missed',
+      '01-14 09:00 0.25 taken',
+      '01-21 19:00 0.25 due',
+      '01-28 19:00 0.25 due',
+    ]);
   });
 
   it('leaves a dose taken east of Greenwich while it was still yesterday there', () => {
-    const course = new Course('2027-01-07 08:00', 'Pacific/Auckland').prescribe().at('2027-01-07 09:05').take();
-    expect(course.at('2027-01-07 10:00').remind('19:00').lines()).toEqual(['01-07 09:00 0.25 taken', '01-14 19:00 0.25 due']);
+    const course = new Course('2027-01-07 08:00', 'Pacific/Auckland')
+      .prescribe()
+      .at('2027-01-07 09:05')
+      .take();
+    expect(course.at('2027-01-07 10:00').remind('19:00').lines()).toEqual([
+      '01-07 09:00 0.25 taken',
+      '01-14 19:00 0.25 due',
+    ]);
   });
 
   it('follows the member to a new zone, and leaves past doses behind', () => {

@@ -3,13 +3,31 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { prescriptionAt } from '../prescribing/versions.ts';
 import { doseReminderOf, planReminders } from '../reminders/plan.ts';
-import { DAY_MS, daysBetween, instantAt, MINUTE_MS, momentIn, msBetween, plusDays, plusMs } from '../time/index.ts';
+import {
+  DAY_MS,
+  daysBetween,
+  instantAt,
+  MINUTE_MS,
+  momentIn,
+  msBetween,
+  plusDays,
+  plusMs,
+} from '../time/index.ts';
 import { doseToAnswer } from './answering.ts';
 import { Course } from './course.fixture.ts';
 import { assessDoses } from './doseFindings.ts';
 import { doseSchedule } from './schedule.ts';
 
-const zone = fc.constantFrom('UTC', 'Europe/Berlin', 'America/Los_Angeles', 'America/Santiago', 'Australia/Lord_Howe', 'Asia/Kathmandu', 'Pacific/Kiritimati', 'Pacific/Pago_Pago');
+const zone = fc.constantFrom(
+  'UTC',
+  'Europe/Berlin',
+  'America/Los_Angeles',
+  'America/Santiago',
+  'Australia/Lord_Howe',
+  'Asia/Kathmandu',
+  'Pacific/Kiritimati',
+  'Pacific/Pago_Pago',
+);
 const event = fc.record({
   minutesLater: fc.oneof(fc.integer({ min: 1, max: 900 }), fc.integer({ min: 1, max: 9000 })),
   kind: fc.constantFrom('wait', 'take', 'skip', 'prescribe', 'prescribe', 'remind', 'travel'),
@@ -21,7 +39,12 @@ const event = fc.record({
   zone,
 });
 // Each start is shortly before the clocks change in some of the zones.
-const start = fc.constantFrom('2027-03-08 08:00', '2027-03-24 22:00', '2027-08-30 12:00', '2027-10-25 00:30');
+const start = fc.constantFrom(
+  '2027-03-08 08:00',
+  '2027-03-24 22:00',
+  '2027-08-30 12:00',
+  '2027-10-25 00:30',
+);
 
 function happen(course, { kind, startsInDays, time, zone, status, doseMg, frequencyDays }) {
   const startDate = plusDays(course.moment.today, startsInDays);
@@ -36,15 +59,20 @@ function happen(course, { kind, startsInDays, time, zone, status, doseMg, freque
 
 /** Calls `check` after each event of many random lives, with the doses from just before the event. */
 function inEveryLife(check) {
-  const lives = fc.property(start, zone, fc.array(event, { minLength: 6, maxLength: 16 }), (first, home, events) => {
-    const course = new Course(first, home).prescribe();
-    for (const next of events) {
-      course.now = plusMs(course.now, next.minutesLater * MINUTE_MS);
-      const before = course.doses(3);
-      happen(course, next);
-      check({ course, before, after: course.doses(3), kind: next.kind });
-    }
-  });
+  const lives = fc.property(
+    start,
+    zone,
+    fc.array(event, { minLength: 6, maxLength: 16 }),
+    (first, home, events) => {
+      const course = new Course(first, home).prescribe();
+      for (const next of events) {
+        course.now = plusMs(course.now, next.minutesLater * MINUTE_MS);
+        const before = course.doses(3);
+        happen(course, next);
+        check({ course, before, after: course.doses(3), kind: next.kind });
+      }
+    },
+  );
   fc.assert(lives, { seed: 20270107, numRuns: 100 });
 }
 
@@ -68,7 +96,9 @@ it('neither adds, drops nor changes the amount of a dose for a new time or zone'
   inEveryLife(({ course, before, after, kind }) => {
     if (kind !== 'remind' && kind !== 'travel') return;
     const amounts = doses =>
-      doses.filter(({ dueDate }) => dueDate <= course.now).map(({ dueDate, doseMg }) => [dueDate, doseMg]);
+      doses
+        .filter(({ dueDate }) => dueDate <= course.now)
+        .map(({ dueDate, doseMg }) => [dueDate, doseMg]);
     expect(amounts(after)).toEqual(amounts(before));
   });
 });
@@ -95,24 +125,30 @@ it('steps by whole intervals at the member’s own time', () => {
     const { today, timeZone } = course.moment;
     const { id, effectiveOn } = course.versions.at(-1);
     const later = withStatus(after, 'due').filter(
-      ({ dueDate, prescriptionId }) => prescriptionId === id && dueDate > today && dueDate > plusDays(effectiveOn, 2),
+      ({ dueDate, prescriptionId }) =>
+        prescriptionId === id && dueDate > today && dueDate > plusDays(effectiveOn, 2),
     );
     for (const { dueDate, dueAt } of later)
       expect(dueAt).toBe(instantAt(dueDate, doseReminderOf(course.reminders).time, timeZone));
-    for (const [one, next] of pairs(later)) expect(daysBetween(one.dueDate, next.dueDate)).toBe(one.frequencyDays);
+    for (const [one, next] of pairs(later))
+      expect(daysBetween(one.dueDate, next.dueDate)).toBe(one.frequencyDays);
   });
 });
 
 it('gives the same doses for a recent span as for the whole history', () => {
   inEveryLife(({ course, after }) => {
     const since = plusDays(course.moment.today, -5);
-    expect(doseSchedule(course, course.now, { since, ahead: 3 })).toEqual(after.filter(({ dueDate }) => dueDate >= since));
+    expect(doseSchedule(course, course.now, { since, ahead: 3 })).toEqual(
+      after.filter(({ dueDate }) => dueDate >= since),
+    );
   });
 });
 
 it('reminds of the doses that are due, and of no others', () => {
   inEveryLife(({ course }) => {
-    const reminders = planReminders({ ...course, visits: [] }, course.moment).filter(({ kind }) => kind === 'dose');
+    const reminders = planReminders({ ...course, visits: [] }, course.moment).filter(
+      ({ kind }) => kind === 'dose',
+    );
     const due = withStatus(course.doses(28), 'due').slice(0, 28);
     expect(reminders.map(({ at }) => at)).toEqual(due.map(({ dueAt }) => dueAt));
   });
@@ -120,7 +156,10 @@ it('reminds of the doses that are due, and of no others', () => {
 
 it('has no flag arise before the time given for the next check', () => {
   inEveryLife(({ course }) => {
-    const { findings, recheckAt = plusMs(course.now, 30 * DAY_MS) } = assessDoses(course, course.moment);
+    const { findings, recheckAt = plusMs(course.now, 30 * DAY_MS) } = assessDoses(
+      course,
+      course.moment,
+    );
     const justBefore = momentIn(plusMs(recheckAt, -1), course.moment.timeZone);
     expect(findings).toEqual(expect.arrayContaining(assessDoses(course, justBefore).findings));
   });

@@ -10,7 +10,11 @@ const SHEETS = { link: LinkSheet, decline: DeclineSheet, cancel: CancelSheet };
 export type OpenAnswer = (kind: keyof typeof SHEETS, visit: Consultation) => void;
 
 /** Holds the sheet apart from the buttons, so that it outlives a request that is withdrawn meanwhile. */
-export function AnswerSheets({ children }: { children: (open: OpenAnswer) => ReactNode }): ReactNode {
+export function AnswerSheets({
+  children,
+}: {
+  children: (open: OpenAnswer) => ReactNode;
+}): ReactNode {
   const [opened, setOpened] = useState<{ kind: keyof typeof SHEETS; visit: Consultation }>();
   const Sheet = opened && SHEETS[opened.kind];
   return (
@@ -21,7 +25,13 @@ export function AnswerSheets({ children }: { children: (open: OpenAnswer) => Rea
   );
 }
 
-export function AnswerButtons({ visit, open }: { visit: Consultation; open: OpenAnswer }): ReactNode {
+export function AnswerButtons({
+  visit,
+  open,
+}: {
+  visit: Consultation;
+  open: OpenAnswer;
+}): ReactNode {
   return (
     <Row>
       <Button

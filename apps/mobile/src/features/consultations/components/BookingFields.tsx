@@ -16,7 +16,10 @@ interface BookingFieldsProps {
   booking: BookingForm;
 }
 
-export function BookingFields({ slots, booking: { form, slot, mode } }: BookingFieldsProps): ReactNode {
+export function BookingFields({
+  slots,
+  booking: { form, slot, mode },
+}: BookingFieldsProps): ReactNode {
   const modes =
     slot?.modes ?? VisitMode.options.filter(way => slots.some(open => open.modes.includes(way)));
   return (
@@ -36,7 +39,12 @@ export function BookingFields({ slots, booking: { form, slot, mode } }: BookingF
         />
       </Section>
       <Section title="Reason">
-        <ChoiceField label="Reason" hideLabel options={VISIT_TOPIC_NAMES} {...form.field('topic')} />
+        <ChoiceField
+          label="Reason"
+          hideLabel
+          options={VISIT_TOPIC_NAMES}
+          {...form.field('topic')}
+        />
         <TextField
           label="Your questions"
           hideLabel

@@ -55,7 +55,11 @@ export function DiaryDay({ date, items }: { date: PlainDate; items: Consultation
         )}
       </RowCard>
       {showsSlots && (
-        <Sheet title="Open slots" caption={dayName(date, today)} onClose={() => setShowsSlots(false)}>
+        <Sheet
+          title="Open slots"
+          caption={dayName(date, today)}
+          onClose={() => setShowsSlots(false)}
+        >
           <Text color="muted">{open[0] ? 'Choose a slot to withdraw it.' : 'None is left.'}</Text>
           <Row wrap style={{ rowGap: 0 }}>
             {open.map(slot => (

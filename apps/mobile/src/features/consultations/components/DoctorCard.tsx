@@ -16,7 +16,9 @@ export function DoctorCard({ doctor, minutes }: DoctorCardProps): ReactNode {
         <Column grow gap="xxs">
           <Text weight="semibold">{displayName}</Text>
           <Text variant="secondary" color="muted">
-            {['Your doctor', qualifications, minutes && `${minutes} min`].filter(Boolean).join(' · ')}
+            {['Your doctor', qualifications, minutes && `${minutes} min`]
+              .filter(Boolean)
+              .join(' · ')}
           </Text>
         </Column>
       </Row>

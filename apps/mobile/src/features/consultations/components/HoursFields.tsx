@@ -52,7 +52,11 @@ export function HoursFields({ form }: { form: SchemaForm<WeeklyHours> }): ReactN
       <Section title="Slots">
         <Column gap="md">
           <SlotLengthField {...form.field('slotMinutes')} />
-          <ManyChoicesField label="How to meet" options={VISIT_MODE_NAMES} {...form.field('modes')} />
+          <ManyChoicesField
+            label="How to meet"
+            options={VISIT_MODE_NAMES}
+            {...form.field('modes')}
+          />
           <NumberChoices
             label="Notice"
             choices={[0, 2, 12, 24, 48]}

@@ -43,7 +43,10 @@ export function NextSteps({ member, visit }: OfMember & { visit: Consultation })
       {offering && (
         <OfferSheet
           member={member}
-          suggested={{ ...wallClock(visit.slotStart, timeZone), date: plusDays(today, FOLLOW_UP_DAYS) }}
+          suggested={{
+            ...wallClock(visit.slotStart, timeZone),
+            date: plusDays(today, FOLLOW_UP_DAYS),
+          }}
           onClose={() => setOffering(false)}
         />
       )}

@@ -30,7 +30,8 @@ export function SlotPicker({
   );
   const byDate = useMemo(() => group(placed, ({ date }) => date), [placed]);
   const dates = [...byDate.keys()];
-  const dateOf = (id: string): PlainDate | undefined => placed.find(({ slot }) => slot.id === id)?.date;
+  const dateOf = (id: string): PlainDate | undefined =>
+    placed.find(({ slot }) => slot.id === id)?.date;
 
   const [wanted, setWanted] = useState(dateOf(value) ?? today);
   const day = dates.find(date => date >= wanted) ?? dates.at(-1) ?? today;

@@ -1,4 +1,9 @@
-import { type CancelCause, canMoveVisit, type Consultation, isUpcomingVisit } from '@stepwell/domain';
+import {
+  type CancelCause,
+  canMoveVisit,
+  type Consultation,
+  isUpcomingVisit,
+} from '@stepwell/domain';
 import type { ReactNode } from 'react';
 import { Button, Card, Row, Text } from '../../../components/index.ts';
 import { useMoment } from '../../../hooks/index.ts';
@@ -26,13 +31,21 @@ export function VisitCard({ visit }: { visit: Consultation }): ReactNode {
           <VisitHeading visit={visit} />
           {!!cancelCause && <Text color="muted">{WHY_CANCELLED[cancelCause]}</Text>}
           {!!cancelReason && <Text>{`“${cancelReason}”`}</Text>}
-          {canMoveVisit(visit, 'confirm', 'doctor', now) && <AnswerButtons visit={visit} open={open} />}
+          {canMoveVisit(visit, 'confirm', 'doctor', now) && (
+            <AnswerButtons visit={visit} open={open} />
+          )}
           {!!link && isUpcomingVisit(visit, now) && (
             <>
               {mode === 'video' && <JoinButton link={link} small />}
               <LinkText link={link} />
               <Row wrap>
-                <Button text="Change link" look="grey" small grow onPress={() => open('link', visit)} />
+                <Button
+                  text="Change link"
+                  look="grey"
+                  small
+                  grow
+                  onPress={() => open('link', visit)}
+                />
                 {canMoveVisit(visit, 'cancel', 'doctor', now) && (
                   <Button
                     text="Cancel visit"

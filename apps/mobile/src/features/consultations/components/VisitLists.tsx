@@ -29,7 +29,9 @@ export function VisitLists({ memberId, invitation, onPressOffer }: VisitListsPro
       {({ items }) => {
         if (items.length === 0)
           return <EmptyState icon={CalendarDays} title="No consultations yet" text={invitation} />;
-        const offered = items.filter(({ status, slotStart }) => status === 'offered' && now < slotStart);
+        const offered = items.filter(
+          ({ status, slotStart }) => status === 'offered' && now < slotStart,
+        );
         const upcoming = items.filter(visit => isUpcomingVisit(visit, now));
         const past = items.filter(visit => visit.status !== 'offered' && !upcoming.includes(visit));
         return (

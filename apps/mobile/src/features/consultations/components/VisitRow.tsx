@@ -1,8 +1,4 @@
-import {
-  type Consultation,
-  VISIT_MODE_NAMES,
-  VISIT_TOPIC_NAMES,
-} from '@stepwell/domain';
+import { type Consultation, VISIT_MODE_NAMES, VISIT_TOPIC_NAMES } from '@stepwell/domain';
 import type { ReactNode } from 'react';
 import { IconDisc, ListRow, Row, Tag, Text } from '../../../components/index.ts';
 import { useNavigator } from '../../../navigation/index.ts';
@@ -27,7 +23,9 @@ export function VisitRow({ visit, title, detail, onPress }: VisitRowProps): Reac
     <ListRow
       title={title ?? words.when(visit)}
       detail={[detail, words.zone(visit)].filter(Boolean).join(' · ')}
-      start={<IconDisc icon={MODE_ICONS[mode]} color={status === 'cancelled' ? 'faint' : 'steps'} />}
+      start={
+        <IconDisc icon={MODE_ICONS[mode]} color={status === 'cancelled' ? 'faint' : 'steps'} />
+      }
       onPress={onPress ?? (() => navigator.push('Consultation', { id }))}
     >
       <Row wrap style={{ rowGap: 0 }}>

@@ -45,7 +45,10 @@ function RequestRow({ visit, open }: { visit: Consultation; open: OpenAnswer }):
       <Row wrap gap="xs">
         <Tag text={VISIT_MODE_NAMES[mode]} icon={MODE_ICONS[mode]} />
         {!!topic && (
-          <Tag text={VISIT_TOPIC_NAMES[topic]} tone={topic === 'side_effects' ? 'warning' : 'muted'} />
+          <Tag
+            text={VISIT_TOPIC_NAMES[topic]}
+            tone={topic === 'side_effects' ? 'warning' : 'muted'}
+          />
         )}
         {!!replacesId && <Tag text="Reschedule" tone="accent" icon={CalendarClock} />}
       </Row>

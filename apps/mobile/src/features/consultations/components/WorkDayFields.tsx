@@ -34,8 +34,18 @@ export function WorkDayFields({ form, date }: WorkDayFieldsProps): ReactNode {
         const label = place === 0 ? name : `${name}, period ${place + 1},`;
         return (
           <Row key={index} align="flex-start">
-            <TimeField label={`${label} from`} hideLabel grow {...form.field(`periods.${index}.from`)} />
-            <TimeField label={`${label} until`} hideLabel grow {...form.field(`periods.${index}.to`)} />
+            <TimeField
+              label={`${label} from`}
+              hideLabel
+              grow
+              {...form.field(`periods.${index}.from`)}
+            />
+            <TimeField
+              label={`${label} until`}
+              hideLabel
+              grow
+              {...form.field(`periods.${index}.to`)}
+            />
             <Column style={{ marginTop: space.xs }}>
               {place === 0 ? (
                 <IconButton

@@ -40,7 +40,9 @@ export function BookingScreen(): ReactNode {
   );
   const booking = useBookingForm(slots.data, params, replaced);
   const { form, slot, failure } = booking;
-  const refusal = form.isSubmitting ? undefined : visitRequestRefusal(own, replaced?.id ?? null, now);
+  const refusal = form.isSubmitting
+    ? undefined
+    : visitRequestRefusal(own, replaced?.id ?? null, now);
   const typical = slot ?? slots.data?.[0];
 
   return (

@@ -32,7 +32,8 @@ const TypedHours = WeeklyHours.extend({ timeZone: TypedTimeZone });
 
 function startingValues(saved: WeeklyHours | null, { today, timeZone }: Moment): WeeklyHours {
   // Yesterday stays, since it can still be today in the zone of the hours.
-  if (saved) return { ...saved, daysOff: saved.daysOff.filter(({ to }) => to >= plusDays(today, -1)) };
+  if (saved)
+    return { ...saved, daysOff: saved.daysOff.filter(({ to }) => to >= plusDays(today, -1)) };
   return {
     timeZone,
     introduction: '',

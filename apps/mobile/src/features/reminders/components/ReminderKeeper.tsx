@@ -18,7 +18,7 @@ export function ReminderKeeper(): ReactNode {
     () =>
       notifier.onTap(kind => {
         if (kind === 'visit') navigator.navigate('Consultations');
-else if (kind === 'water') navigator.navigate('Metrics', { tab: 'water' });
+        else if (kind === 'water') navigator.navigate('Metrics', { tab: 'water' });
         else navigator.navigate('Tabs', { screen: TAB_OPENED[kind] }, { pop: true });
       }),
     [notifier, navigator],

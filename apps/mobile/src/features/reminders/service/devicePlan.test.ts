@@ -16,12 +16,21 @@ function storeWithWaterReminder() {
   const storage = new OwnerStorage(store, 'robin');
   rememberAccount(store, { userId: 'robin' });
   storage.cache.write('profile', { userId: 'robin', zones: [{ timeZone: 'UTC', from: '' }] });
-  new LogStore(storage, present).save('reminder', 'noon', { kind: 'water', time: '12:00', enabled: true });
+  new LogStore(storage, present).save('reminder', 'noon', {
+    kind: 'water',
+    time: '12:00',
+    enabled: true,
+  });
   return store;
 }
 
 async function deliverOne(open) {
-  const notifier = { schedule: vi.fn(), cancel: vi.fn(), onDelivery: vi.fn(), scheduledIds: async () => ['old'] };
+  const notifier = {
+    schedule: vi.fn(),
+    cancel: vi.fn(),
+    onDelivery: vi.fn(),
+    scheduledIds: async () => ['old'],
+  };
   keepRemindersComing({ notifier, vault: { open } });
   await notifier.onDelivery.mock.calls[0][0]();
   return notifier;
@@ -30,7 +39,10 @@ async function deliverOne(open) {
 it('tops up from stored data with the app closed, in the zone where the phone now is', async () => {
   const { schedule } = await deliverOne(async () => storeWithWaterReminder());
   expect(schedule.mock.calls.length).toBeGreaterThan(45);
-  expect(schedule.mock.calls[0][0]).toMatchObject({ kind: 'water', at: expect.stringContaining('T03:00') });
+  expect(schedule.mock.calls[0][0]).toMatchObject({
+    kind: 'water',
+    at: expect.stringContaining('T03:00'),
+  });
 });
 
 it('cancels nothing while the store is locked', async () => {

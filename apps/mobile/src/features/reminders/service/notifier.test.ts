@@ -13,18 +13,24 @@ vi.mock('@notifee/react-native', () => ({
   EventType: { PRESS: 1, DELIVERED: 3 },
   TriggerType: { TIMESTAMP: 0 },
   default: {
-    getNotificationSettings: async () => ({ authorizationStatus: phone.authorized, android: { alarm: phone.alarm } }),
+    getNotificationSettings: async () => ({
+      authorizationStatus: phone.authorized,
+      android: { alarm: phone.alarm },
+    }),
     isChannelBlocked: async id => id === phone.blocked,
     createChannel: async channel => phone.channels.set(channel.id, channel),
     createTriggerNotification(notification, trigger) {
-      if (trigger.timestamp <= Date.now() || notification.id === phone.refused) throw new Error('Refused.');
+      if (trigger.timestamp <= Date.now() || notification.id === phone.refused)
+        throw new Error('Refused.');
       phone.listed.add(notification.id);
       const hasSound = phone.channels.get(notification.android.channelId)?.sound;
-      if (hasSound && (phone.alarm || trigger.alarmManager.type !== 3)) phone.alarms.set(notification.id, trigger);
+      if (hasSound && (phone.alarm || trigger.alarmManager.type !== 3))
+        phone.alarms.set(notification.id, trigger);
       return Promise.resolve();
     },
     getTriggerNotificationIds: async () => [...phone.listed],
-    cancelTriggerNotification: async id => [phone.listed, phone.alarms].map(held => held.delete(id)),
+    cancelTriggerNotification: async id =>
+      [phone.listed, phone.alarms].map(held => held.delete(id)),
     cancelAllNotifications: async () => [phone.listed, phone.alarms].map(held => held.clear()),
     getInitialNotification: async () => phone.launchedBy,
     onBackgroundEvent: handler => (phone.emit = handler),
@@ -37,16 +43,26 @@ beforeEach(() => {
   Object.assign(phone, held, { authorized: 1, alarm: 1, blocked: '', refused: '' });
 });
 
-const inHours = (id, hours) => ({ id, kind: 'dose', at: new Date(Date.now() + hours * 3_600_000).toISOString() });
+const inHours = (id, hours) => ({
+  id,
+  kind: 'dose',
+  at: new Date(Date.now() + hours * 3_600_000).toISOString(),
+});
 const hold = (...reminders) => reconcileReminders(notifier, () => reminders);
 
 it('sets exact alarms where it may, and inexact ones that still ring where it may not', async () => {
   await hold(inHours('first', 1));
-  expect([await notifier.permission(), phone.alarms.get('first').alarmManager.type]).toEqual(['granted', 3]);
+  expect([await notifier.permission(), phone.alarms.get('first').alarmManager.type]).toEqual([
+    'granted',
+    3,
+  ]);
   phone.alarm = 0;
   phone.alarms.clear();
   await hold(inHours('first', 1));
-  expect([await notifier.permission(), phone.alarms.get('first').alarmManager.type]).toEqual(['inexact', 1]);
+  expect([await notifier.permission(), phone.alarms.get('first').alarmManager.type]).toEqual([
+    'inexact',
+    1,
+  ]);
 });
 
 it.each([{ authorized: 0 }, { blocked: 'treatment' }])('reads %o as denied', async setting => {

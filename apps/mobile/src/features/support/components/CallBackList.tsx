@@ -15,16 +15,30 @@ interface CallBackListProps {
 export function CallBackList({ callBacks, onOpenChat }: CallBackListProps): ReactNode {
   const { now } = useMoment();
   const [showAll, setShowAll] = useState(false);
-  const shown = callBacks.filter(({ windowStart }, index) => showAll || index < SHOWN_AT_FIRST || windowStart <= now);
+  const shown = callBacks.filter(
+    ({ windowStart }, index) => showAll || index < SHOWN_AT_FIRST || windowStart <= now,
+  );
   if (callBacks.length === 0) return null;
   return (
     <Section
       title={`Call backs · ${callBacks.length}`}
-      action={shown.length < callBacks.length && <LinkButton text="Show all" label="Show all call backs" onPress={() => setShowAll(true)} />}
+      action={
+        shown.length < callBacks.length && (
+          <LinkButton
+            text="Show all"
+            label="Show all call backs"
+            onPress={() => setShowAll(true)}
+          />
+        )
+      }
     >
       <RowCard>
         {shown.map(callBack => (
-          <CallBackRow key={callBack.id} callBack={callBack} onOpenChat={() => onOpenChat(callBack.memberId)} />
+          <CallBackRow
+            key={callBack.id}
+            callBack={callBack}
+            onOpenChat={() => onOpenChat(callBack.memberId)}
+          />
         ))}
       </RowCard>
     </Section>

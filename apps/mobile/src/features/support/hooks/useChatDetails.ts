@@ -1,5 +1,11 @@
 import { supportRoutes, type Thread } from '@stepwell/domain';
-import { type Read, type SchemaForm, useRead, useSchemaForm, useWrite } from '../../../hooks/index.ts';
+import {
+  type Read,
+  type SchemaForm,
+  useRead,
+  useSchemaForm,
+  useWrite,
+} from '../../../hooks/index.ts';
 
 export function useChatDetails({ id }: Thread): Read<typeof supportRoutes.details> {
   return useRead(supportRoutes.details, { params: { id } });
@@ -12,5 +18,7 @@ export function useNoteForm(
 ): SchemaForm<{ text: string }> {
   const route = supportRoutes[action];
   const { mutateAsync } = useWrite(route);
-  return useSchemaForm(route.body, { text: '' }, body => mutateAsync({ params: { id }, body }).then(onSaved));
+  return useSchemaForm(route.body, { text: '' }, body =>
+    mutateAsync({ params: { id }, body }).then(onSaved),
+  );
 }

@@ -33,7 +33,9 @@ interface DoseRowProps {
 
 export function DoseRow({
   dose,
-  moment, usualMedicine, ...row
+  moment,
+  usualMedicine,
+  ...row
 }: DoseRowProps & { footer?: ReactNode; onPress?: () => void }): ReactNode {
   const { status, dueDate, dueAt, takenAt, site, reason } = dose;
   const { icon, tone } = LOOKS[status];
@@ -57,7 +59,10 @@ export function DoseRow({
 
 /** The member's own, which opens to be logged or changed. */
 export function OwnDoseRow({
-  dose, onOpen, ...row }: DoseRowProps & { onOpen: (request: DoseRequest) => void }): ReactNode {
+  dose,
+  onOpen,
+  ...row
+}: DoseRowProps & { onOpen: (request: DoseRequest) => void }): ReactNode {
   const status = dose.status === 'skipped' ? 'skipped' : 'taken';
   return (
     <DoseRow

@@ -41,7 +41,13 @@ export function RecentDoses({
           .slice(-DOSES_SHOWN)
           .reverse()
           .map(dose => (
-            <OwnDoseRow key={dose.id} dose={dose} moment={moment} usualMedicine={treatment.current?.medicine} onOpen={onOpen} />
+            <OwnDoseRow
+              key={dose.id}
+              dose={dose}
+              moment={moment}
+              usualMedicine={treatment.current?.medicine}
+              onOpen={onOpen}
+            />
           ))}
       </RowCard>
     </Section>
