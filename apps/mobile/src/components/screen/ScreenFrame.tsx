@@ -5,7 +5,7 @@ import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SessionContext } from '../../hooks/index.ts';
-import { size, space, themedStyles } from '../../theme/index.ts';
+import { size, space, themedStyles, useIsWide } from '../../theme/index.ts';
 import { OfflineBanner } from '../feedback/OfflineBanner.tsx';
 import { type HeaderProps, ScreenHeader } from './ScreenHeader.tsx';
 
@@ -23,7 +23,9 @@ function useIsTab(): boolean {
 
 function useBottomClearance(): number {
   const { bottom } = useSafeAreaInsets();
-  return Math.max(bottom, space.md) + (useIsTab() ? size.tabBar + space.md : 0);
+  const isWide = useIsWide();
+  const hasTabBar = useIsTab() && !isWide;
+  return Math.max(bottom, space.md) + (hasTabBar ? size.tabBar + space.md : 0);
 }
 
 /** For a scrolling body: the page's gutters, and room to scroll clear of the tab and home bars. */
