@@ -134,14 +134,17 @@ it.each(cases)(
       body: createBodyArbitrary(testCase.bodySchema, context),
     });
 
-    const unclear = [];
-    for (const { caller, url, body } of fc.sample(requestArbitrary, {
+    const requests = fc.sample(requestArbitrary, {
       seed: 8,
       numRuns: REQUESTS_PER_CASE,
       unbiased: true,
-    })) {
+    });
+    const tokens = await Promise.all(requests.map(({ caller }) => createToken(caller)));
+
+    const unclear = [];
+    for (const [index, { url, body }] of requests.entries()) {
       const headers = {
-        authorization: `Bearer ${await createToken(caller)}`,
+        authorization: `Bearer ${tokens[index]}`,
         ...(body !== undefined && { 'content-type': 'application/json' }),
       };
       const response = await clinic.transport({ method: testCase.method, url, body, headers });
