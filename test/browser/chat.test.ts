@@ -1,6 +1,7 @@
 import { it } from 'vitest';
 import { talkIn, threadOf } from '../scenes/chat.ts';
 import { publishCarePlan } from '../scenes/plans.ts';
+import { prescribe } from '../scenes/prescribing.ts';
 import { expect, startBrowserClinic } from '../support/browser.ts';
 import { DESKTOP } from '../support/screens.js';
 import { openRecord } from './steps/caseload.ts';
@@ -171,4 +172,18 @@ it('ends the wait of a thread marked “no reply needed”', async () => {
   await app.row('Di Thorn').click();
   await app.tap('No reply needed');
   await expect(app.text('Not waiting for a reply')).toBeVisible();
+});
+
+it('labels a linked prescription as active until its replacement starts', async () => {
+  const member = await clinic.addMember();
+  const thread = await talkIn(clinic, member, 'doctor');
+  for (const order of [{}, { doseMg: 0.5, startDate: '2027-02-04' }]) {
+    const { id } = await prescribe(clinic, member, order);
+    await thread.say(doctor, 'See this.', { kind: 'prescription', id });
+  }
+  const app = await clinic.open(member);
+  await openThread(app, 'Dr. Ida Fenn');
+  await expect
+    .poll(() => listMessageTexts(app, /· from/))
+    .toEqual(['Active · from 7 Jan', 'To start · from 4 Feb']);
 });

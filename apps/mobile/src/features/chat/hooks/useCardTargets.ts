@@ -1,12 +1,15 @@
 import {
   doseText,
   type MessageCard,
+  noEarlierThan,
   type PlanKind,
+  type Prescription,
   PRESCRIPTION_STATUS_NAMES,
+  prescriptionAt,
   shortDate,
   VISIT_MODE_NAMES,
 } from '@stepwell/domain';
-import { useSession, useToday } from '../../../hooks/index.ts';
+import { useMoment, useSession, useToday } from '../../../hooks/index.ts';
 import { useNavigator } from '../../../navigation/index.ts';
 import { useConsultationsOf } from '../../consultations/hooks/useConsultations.ts';
 import { useVisitWords } from '../../consultations/hooks/useVisitWords.ts';
@@ -38,12 +41,16 @@ function usePrescriptionTargets(memberId: string): CardTarget[] {
   const today = useToday();
   const isMember = useSession().account.role === 'member';
   const versions = usePrescriptionVersions(memberId).data?.items ?? [];
+  const current = prescriptionAt(versions, noEarlierThan(versions, useMoment().now));
+  // Only the version in force may read as the current order.
+  const formatStatus = (prescription: Prescription): string => {
+    const statusName = PRESCRIPTION_STATUS_NAMES[prescription.status];
+    if (prescription === current) return statusName;
+    if (prescription !== versions.at(-1)) return 'Earlier prescription';
+    return prescription.status === 'active' ? 'To start' : statusName;
+  };
   return versions.map(prescription => {
-    // An old card must not read as the current order.
-    const status =
-      prescription === versions.at(-1)
-        ? PRESCRIPTION_STATUS_NAMES[prescription.status]
-        : 'Earlier prescription';
+    const status = formatStatus(prescription);
     return {
       card: { kind: 'prescription', id: prescription.id },
       title: doseText(prescription),
