@@ -11,6 +11,10 @@ export function isUnreachable(error: unknown): boolean {
   return error instanceof Problem && error.code === 'unreachable';
 }
 
+export function isNotFound(error: unknown): boolean {
+  return error instanceof Problem && error.status === 404;
+}
+
 /** A sentence about any failure that is fit to show. */
 export function messageOf(error: unknown): string {
   return error instanceof Problem ? error.message : 'Something went wrong. Try again.';

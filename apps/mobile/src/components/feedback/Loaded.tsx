@@ -1,9 +1,8 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { Problem } from '@stepwell/domain';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { isUnreachable, messageOf } from '../../services/http.ts';
+import { isNotFound, isUnreachable, messageOf } from '../../services/http.ts';
 import { radius, useColors } from '../../theme/index.ts';
 import { Button } from '../Button.tsx';
 import { Column } from '../Layout.tsx';
@@ -52,7 +51,6 @@ export function Loaded<Data>({
   skeleton,
   children,
 }: LoadedProps<Data>): ReactNode {
-  const gone = error instanceof Problem && error.status === 404;
-  if (data !== undefined && !gone) return children(data);
+  if (data !== undefined && !isNotFound(error)) return children(data);
   return error ? <LoadFailure error={error} onRetry={refetch} /> : <Skeleton heights={skeleton} />;
 }

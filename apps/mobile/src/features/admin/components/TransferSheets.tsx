@@ -2,7 +2,7 @@ import { countOf, type StaffStatus } from '@stepwell/domain';
 import type { ReactNode } from 'react';
 import { Banner, FormSheet, Text } from '../../../components/index.ts';
 import type { Bound } from '../../../hooks/index.ts';
-import { useStaffList, useStaffOptions } from '../hooks/useAdminData.ts';
+import { useHasColleague, useStaffList } from '../hooks/useAdminData.ts';
 import { useTransferForm } from '../hooks/useAdminForms.ts';
 import { StaffChoiceField } from './StaffChoiceField.tsx';
 
@@ -42,7 +42,7 @@ export function TransferCaseloadSheet({ staff, onClose }: TransferSheetProps): R
 
 export function DeactivateSheet({ staff, onClose }: TransferSheetProps): ReactNode {
   const form = useTransferForm(staff, 'deactivate', onClose);
-  const hasColleague = Object.keys(useStaffOptions(staff.role, staff.id)).length > 0;
+  const hasColleague = useHasColleague(staff);
   const coveredDoctors = useStaffList().data?.items.filter(
     ({ cover }) => cover?.coverId === staff.id,
   );

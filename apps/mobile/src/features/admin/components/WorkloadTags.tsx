@@ -19,7 +19,7 @@ export function WorkloadTags({ workload }: { workload: Workload }): ReactNode {
       )}
       {overdueReplyCount > 0 && (
         <Tag
-          text={`${overdueReplyCount} overdue ${overdueReplyCount === 1 ? 'reply' : 'replies'}`}
+          text={countOf(overdueReplyCount, 'overdue reply', 'overdue replies')}
           tone="warning"
           icon={Clock}
         />

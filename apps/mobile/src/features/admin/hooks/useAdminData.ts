@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { adminRoutes, clinicRoutes, countOf, type Role } from '@stepwell/domain';
+import { adminRoutes, clinicRoutes, countOf, type Role, type StaffAccount } from '@stepwell/domain';
 import { useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import type { Options } from '../../../components/index.ts';
@@ -54,6 +54,10 @@ export function useStaffOptions(role: Role, excludedId?: string): Options<string
         `${displayName} · ${countOf(memberCount, 'member')}`,
       ]),
   );
+}
+
+export function useHasColleague({ role, id }: StaffAccount): boolean {
+  return Object.keys(useStaffOptions(role, id)).length > 0;
 }
 
 export function useMemberAssignments(

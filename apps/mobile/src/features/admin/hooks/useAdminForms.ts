@@ -13,7 +13,7 @@ import {
 import { z } from 'zod';
 import { confirm, toast } from '../../../components/index.ts';
 import { type SchemaForm, useSchemaForm, useToday, useWrite } from '../../../hooks/index.ts';
-import { useStaffOptions } from './useAdminData.ts';
+import { useHasColleague } from './useAdminData.ts';
 
 function confirmNewEmail({ email, displayName }: NewStaff): Promise<boolean> {
   return confirm({
@@ -69,7 +69,7 @@ export function useTransferForm(
 ): SchemaForm<{ toId: string }> {
   const transfer = useWrite(adminRoutes.transferCaseload);
   const deactivate = useWrite(adminRoutes.deactivate);
-  const hasColleague = Object.keys(useStaffOptions(staff.role, staff.id)).length > 0;
+  const hasColleague = useHasColleague(staff);
   const needsSuccessor = action === 'transferCaseload' || (staff.memberCount > 0 && hasColleague);
   const schema = SuccessorChoice.refine(({ toId }) => toId || !needsSuccessor, {
     path: ['toId'],

@@ -1,21 +1,17 @@
 import {
   chatRoutes,
   dayAndTimeInSentence,
-  firstName,
   type Instant,
   replyDueAt,
   type Thread,
 } from '@stepwell/domain';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import type { ReactNode } from 'react';
-import { Avatar, IconButton, LinkButton, Row } from '../../../components/index.ts';
+import { IconButton, LinkButton, Row } from '../../../components/index.ts';
 import { useClinic, useMoment, useWriteAction } from '../../../hooks/index.ts';
 import { useNavigator } from '../../../navigation/index.ts';
 import { space } from '../../../theme/index.ts';
-import { useMemberThread } from '../hooks/useThreads.ts';
-import { ConversationHeader } from './conversation/ConversationHeader.tsx';
-import { ConversationView } from './conversation/ConversationView.tsx';
-import { ThreadLoader } from './conversation/ThreadLoader.tsx';
+import { StaffThreadView } from './StaffThreadView.tsx';
 import { WaitTag } from './WaitTag.tsx';
 
 function WaitingBar({
@@ -59,34 +55,20 @@ export function StaffConversation({
   };
 
   return (
-    <ThreadLoader query={useMemberThread(memberId)} onBack={onBack}>
-      {thread => (
-        <ConversationView
-          key={thread.id}
-          thread={thread}
-          emptyText={`Write to ${firstName(thread.memberName)} below.`}
-          header={
-            <>
-              <ConversationHeader
-                avatar={<Avatar name={thread.memberName} />}
-                title={thread.memberName}
-                caption={formatCaption(thread)}
-                onBack={onBack}
-                actions={
-                  <IconButton
-                    icon={ClipboardList}
-                    label="Open record"
-                    onPress={() => navigator.navigate('MemberRecord', { memberId }, { pop: true })}
-                  />
-                }
-              />
-              {!!thread.waitingSince && (
-                <WaitingBar thread={thread} waitingSince={thread.waitingSince} />
-              )}
-            </>
-          }
+    <StaffThreadView
+      memberId={memberId}
+      onBack={onBack}
+      formatCaption={formatCaption}
+      actions={
+        <IconButton
+          icon={ClipboardList}
+          label="Open record"
+          onPress={() => navigator.navigate('MemberRecord', { memberId }, { pop: true })}
         />
-      )}
-    </ThreadLoader>
+      }
+      renderToolbar={thread =>
+        !!thread.waitingSince && <WaitingBar thread={thread} waitingSince={thread.waitingSince} />
+      }
+    />
   );
 }

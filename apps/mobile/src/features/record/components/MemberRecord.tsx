@@ -1,9 +1,9 @@
-import { Problem } from '@stepwell/domain';
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { Loaded, Row, Screen, Segments } from '../../../components/index.ts';
 import { useMemberProfile, useSession } from '../../../hooks/index.ts';
 import { type OfMember, Slot, useFeatures, useNavigator } from '../../../navigation/index.ts';
+import { isNotFound } from '../../../services/http.ts';
 import { useMedicineSummary } from '../../prescribing/hooks/usePrescribing.ts';
 import { ActionsBar, ActionsColumn } from './RecordActions.tsx';
 import { RecordHeader } from './RecordHeader.tsx';
@@ -29,8 +29,7 @@ export function MemberRecord({ memberId, tab, onBack }: MemberRecordProps): Reac
   const { role } = useSession().account;
   const hasColumn = useWindowDimensions().width >= THREE_COLUMNS_FROM;
   const profile = useMemberProfile(memberId);
-  const accessEnded = profile.error instanceof Problem && profile.error.status === 404;
-  const member = accessEnded ? undefined : profile.data;
+  const member = isNotFound(profile.error) ? undefined : profile.data;
 
   const tabs = [
     { name: 'logs', title: 'Logs', component: RecordLogs },

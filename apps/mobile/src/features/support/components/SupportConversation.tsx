@@ -1,13 +1,10 @@
-import { firstName, type Thread } from '@stepwell/domain';
+import type { Thread } from '@stepwell/domain';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import { type ReactNode, useState } from 'react';
-import { Avatar, Button, IconButton, Row } from '../../../components/index.ts';
+import { Button, IconButton, Row } from '../../../components/index.ts';
 import { useSession } from '../../../hooks/index.ts';
-import { ConversationHeader } from '../../chat/components/conversation/ConversationHeader.tsx';
-import { ConversationView } from '../../chat/components/conversation/ConversationView.tsx';
-import { ThreadLoader } from '../../chat/components/conversation/ThreadLoader.tsx';
-import { useMemberThread } from '../../chat/hooks/useThreads.ts';
+import { StaffThreadView } from '../../chat/components/StaffThreadView.tsx';
 import { useChatDetails } from '../hooks/useChatDetails.ts';
 import { formatQueueState } from '../words.ts';
 import { NotesSheet, PassToDoctorSheet, TransferSheet } from './ChatSheets.tsx';
@@ -58,25 +55,11 @@ export function SupportConversation({
 }): ReactNode {
   const { userId } = useSession().account;
   return (
-    <ThreadLoader query={useMemberThread(memberId)} onBack={onBack}>
-      {thread => (
-        <ConversationView
-          key={thread.id}
-          thread={thread}
-          emptyText={`Write to ${firstName(thread.memberName)} below.`}
-          header={
-            <>
-              <ConversationHeader
-                avatar={<Avatar name={thread.memberName} />}
-                title={thread.memberName}
-                caption={formatQueueState(thread, userId)}
-                onBack={onBack}
-              />
-              <ChatActions thread={thread} />
-            </>
-          }
-        />
-      )}
-    </ThreadLoader>
+    <StaffThreadView
+      memberId={memberId}
+      onBack={onBack}
+      formatCaption={thread => formatQueueState(thread, userId)}
+      renderToolbar={thread => <ChatActions thread={thread} />}
+    />
   );
 }
