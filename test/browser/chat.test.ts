@@ -1,3 +1,4 @@
+import { MINUTE_MS, plusMs } from '@stepwell/domain';
 import { it } from 'vitest';
 import { talkIn, threadOf } from '../scenes/chat.ts';
 import { publishCarePlan } from '../scenes/plans.ts';
@@ -186,4 +187,16 @@ it('labels a linked prescription as active until its replacement starts', async 
   await expect
     .poll(() => listMessageTexts(app, /· from/))
     .toEqual(['Active · from 7 Jan', 'To start · from 4 Feb']);
+});
+
+it('puts an answer below its question when the member’s clock is 4 minutes slow', async () => {
+  const member = await clinic.addMember();
+  await (await talkIn(clinic, member, 'coach')).say(coach, 'Lunch?');
+  const app = await clinic.open(member);
+  await app.page.clock.setSystemTime(plusMs(clinic.clock.now(), -4 * MINUTE_MS));
+  await openThread(app, 'Cal Brook');
+  await sendMessage(app, 'Soup.');
+  await findInThread(app, /· Sent$/).waitFor();
+  await app.page.reload();
+  await expect.poll(() => listMessageTexts(app, /Lunch|Soup/)).toEqual(['Lunch?', 'Soup.']);
 });

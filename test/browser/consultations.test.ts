@@ -1,5 +1,11 @@
 import { describe, it } from 'vitest';
-import { A_LINK, aConsultation, consultationsOf, move } from '../scenes/consultations.ts';
+import {
+  A_LINK,
+  aConsultation,
+  aPractice,
+  consultationsOf,
+  move,
+} from '../scenes/consultations.ts';
 import { expect, startBrowserClinic } from '../support/browser.ts';
 import { SMALL_PHONE } from '../support/screens.js';
 import { downloadFile } from './steps/files.ts';
@@ -131,4 +137,15 @@ it('tells the member on Today that a request was declined, and why', async () =>
   });
   const app = await clinic.open(member);
   await expect(app.text(/Declined: .* Away that day/)).toBeVisible();
+});
+
+it('shows a Wednesday morning in Berlin as Tuesday night in Los Angeles', async () => {
+  await clinic.travelTo('2027-02-01T12:00:00Z');
+  const { doctor, member } = await aPractice(clinic, 1, { timeZone: 'America/Los_Angeles' });
+  await aConsultation(clinic, member, 'requested', { doctor, slotStart: '2027-02-10T07:00:00Z' });
+  const memberApp = await clinic.open(member, { timezoneId: 'America/Los_Angeles' });
+  const doctorApp = await clinic.open(doctor, { timezoneId: 'Europe/Berlin' });
+  await doctorApp.tab(/^Schedule/).click();
+  await expect(memberApp.row('Tue 9 Feb, 23:00')).toBeVisible();
+  await expect(doctorApp.row('Wed 10 Feb, 08:00')).toBeVisible();
 });
