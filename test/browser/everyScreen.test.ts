@@ -2,7 +2,7 @@ import { profileRoutes, Role } from '@stepwell/domain';
 import { describe, it } from 'vitest';
 import { fillSampleClinic } from '../../dev/sample/index.ts';
 import { expect, startBrowserClinic } from '../support/browser.ts';
-import { fillPathParameters } from '../support/screenPaths.ts';
+import { fillPathParameters } from '../support/screenPaths.js';
 import { DESKTOP, PHONE, SMALL_PHONE } from '../support/screens.js';
 import { signInByMail } from '../support/smtpServer.ts';
 import { listScreenFaults } from './steps/layout.ts';

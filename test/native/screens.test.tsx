@@ -1,7 +1,7 @@
 import { afterEach, describe, expect, it, jest } from '@jest/globals';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { features } from '../../apps/mobile/src/app/features.ts';
-import { fillPathParameters, listScreenPaths } from '../support/screenPaths.ts';
+import { fillPathParameters, listScreenPaths } from '../support/screenPaths.js';
 import { createNativeApp, findBareStrings } from './nativeApp.tsx';
 
 /** For each role, a screen's path and the name of a button on it that opens a sheet. */

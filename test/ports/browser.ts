@@ -1,6 +1,6 @@
 import { features } from '../../apps/mobile/src/app/features.ts';
 import { ports as real } from '../../apps/mobile/src/config/ports.ts';
-import { listScreenPaths } from '../support/screenPaths.ts';
+import { listScreenPaths } from '../support/screenPaths.js';
 import { notifier } from './notifier.ts';
 import { steeredHealth } from './steeredHealth.ts';
 

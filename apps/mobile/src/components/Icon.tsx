@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { type ColorName, pale, useColors } from '../theme/index.ts';
 
@@ -11,13 +11,18 @@ interface IconProps {
   size?: number;
 }
 
-export function Icon({ icon: Drawing, color = 'text', size = 20 }: IconProps): ReactNode {
+// Memoized, because an SVG is several components and nearly every row has one.
+export const Icon = memo(function Icon({
+  icon: Drawing,
+  color = 'text',
+  size = 20,
+}: IconProps): ReactNode {
   return (
     <View aria-hidden>
       <Drawing color={useColors()[color]} size={size} strokeWidth={2} />
     </View>
   );
-}
+});
 
 export function IconDisc({ icon, color = 'brand', size = 42 }: IconProps): ReactNode {
   const backgroundColor = pale(useColors()[color]);

@@ -3,6 +3,7 @@ export * from './Button.tsx';
 export * from './Card.tsx';
 export * from './charts/ChartLabel.tsx';
 export * from './charts/useWidth.ts';
+export * from './Deferred.tsx';
 export * from './DeleteLogButton.tsx';
 export * from './feedback/Banner.tsx';
 export * from './feedback/EmptyState.tsx';

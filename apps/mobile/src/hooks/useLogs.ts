@@ -1,8 +1,9 @@
-import { type DateRange, logRoutes, type LogType } from '@stepwell/domain';
+import { type DateRange, logRoutes, type LogType, type PlainDate } from '@stepwell/domain';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { useStore } from 'zustand';
-import type { Entry, LogSlice, LogStore } from '../services/sync/logStore.ts';
+import type { LogSlice } from '../services/sync/dayIndex.ts';
+import type { Entry, LogStore } from '../services/sync/logStore.ts';
 import { useMemberData, useSession } from './useSession.ts';
 
 export type { Entry };
@@ -14,12 +15,23 @@ export function useLogStore(): LogStore {
   return useMemberData().logs;
 }
 
-/** The member's own logs, oldest first. Ask only for the days that the screen shows. */
-export function useLogs<T extends LogType>(type: T, { from, to, last }: LogSlice = {}): Entry<T>[] {
+function useLogVersion(type: LogType): number | undefined {
+  return useStore(useLogStore().versions, versions => versions[type]);
+}
+
+function useLogsAtVersion<T extends LogType>(
+  type: T,
+  { from, to, last }: LogSlice,
+  version: number | undefined,
+): Entry<T>[] {
   const logs = useLogStore();
-  const version = useStore(logs.versions, versions => versions[type]);
   // eslint-disable-next-line react-hooks/exhaustive-deps -- `version` is what says that the list has changed.
   return useMemo(() => logs.list(type, { from, to, last }), [logs, type, from, to, last, version]);
+}
+
+/** The member's own logs, oldest first. Ask only for the days that the screen shows. */
+export function useLogs<T extends LogType>(type: T, slice: LogSlice = {}): Entry<T>[] {
+  return useLogsAtVersion(type, slice, useLogVersion(type));
 }
 
 export function useLog<T extends LogType>(type: T, id: string): Entry<T> | undefined {
@@ -50,4 +62,36 @@ export function useMemberLogs<T extends LogType>(
       return logs as Entry<T>[];
     },
   });
+}
+
+type DatedLogType = 'weight' | 'symptom';
+
+function useOwnLogsSince<T extends LogType>(
+  _memberId: string,
+  type: T,
+  from?: PlainDate,
+): Entry<T>[] {
+  // Deferred, so that a save is on screen before a long history is read and charted again.
+  return useLogsAtVersion(type, { from }, useDeferredValue(useLogVersion(type)));
+}
+
+function useServerLogsSince<T extends DatedLogType>(
+  memberId: string,
+  type: T,
+  from: PlainDate = '',
+): Entry<T>[] {
+  // Filtered here, so that the whole of Member detail shares one request.
+  const { data } = useMemberLogs(memberId, type);
+  return useMemo(() => (data ?? []).filter(log => log.date >= from), [data, from]);
+}
+
+/** Logs since `from`, oldest first: from the phone for the member, from the server for staff. */
+export function useLogsSince<T extends DatedLogType>(
+  memberId: string,
+  type: T,
+  from?: PlainDate,
+): Entry<T>[] {
+  // A sign-in keeps its role, so the same hook runs at every render.
+  const useSource = useSession().member ? useOwnLogsSince : useServerLogsSince;
+  return useSource(memberId, type, from);
 }

@@ -47,7 +47,7 @@ export function useSchemaForm<Typed extends FieldValues, Valid>(
     resolver: zodResolver(schema),
     defaultValues: initial,
   });
-  const { errors, isDirty, isSubmitted, isSubmitting } = form.formState;
+  const { errors, isDirty, isSubmitted } = form.formState;
   const values = form.watch();
   // A second tap can land before the first has been drawn.
   const busy = useRef(false);
@@ -71,7 +71,10 @@ export function useSchemaForm<Typed extends FieldValues, Valid>(
   return {
     values,
     isDirty,
-    isSubmitting,
+    // Reading it subscribes to it, which a form that saves on the device has no need of.
+    get isSubmitting() {
+      return form.formState.isSubmitting;
+    },
     reset: form.reset,
     hasFieldErrors: Object.keys(errors).some(name => name !== 'root'),
     error: errors.root?.message,

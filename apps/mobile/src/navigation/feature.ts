@@ -71,8 +71,8 @@ export interface Feature {
   screens?: Destination<keyof ScreenParams>[];
   slots?: { [Name in keyof Slots]?: ComponentType<Slots[Name]>[] };
   recordTabs?: RecordTab[];
-  /** For the treatment timeline, whether the viewer is the member or their staff. */
-  useTimelineMarks?: (member: Profile) => TimelineMark[];
+  /** For the treatment timeline of a member or their staff. Marks before `from` may be left out. */
+  useTimelineMarks?: (member: Profile, from?: PlainDate) => TimelineMark[];
   /** Clears what the feature has left with the system, when its owner signs out or is deleted. */
   onLeave?: (ports: Ports) => Promise<void>;
 }

@@ -40,7 +40,7 @@ export class Folder {
   /** The rest of each key that starts with `under`. */
   keys(under: string): string[] {
     return this.store
-      .keys(this.prefix + under)
+      .keys(this.prefix + under, { durable: this.durable })
       .map(key => key.slice(this.prefix.length + under.length));
   }
 

@@ -1,9 +1,13 @@
-import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+import { createContext, useContext } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { type Colors, palettes } from './colors.ts';
 import { size } from './metrics.ts';
 
+/** Provided once at the root, so that each text and icon needs no appearance listener of its own. */
+export const SchemeContext = createContext<keyof typeof palettes>('light');
+
 export function useScheme(): keyof typeof palettes {
-  return useColorScheme() === 'dark' ? 'dark' : 'light';
+  return useContext(SchemeContext);
 }
 
 export function useColors(): Colors {

@@ -1,5 +1,5 @@
-import { least, median } from 'd3-array';
-import { dayNumber, daysBetween, type PlainDate, plusDays } from '../time/index.ts';
+import { bisector, least, median } from 'd3-array';
+import { dayNumber, type PlainDate, plusDays } from '../time/index.ts';
 import type { WeighIn } from '../weight/logs.ts';
 
 // Every list of weights here runs oldest first.
@@ -14,7 +14,10 @@ const NOISE_KG = 1.5;
 const SLOPE_DAMPING = 1;
 const NEAR_DAYS = 7;
 
+const dateBisector = bisector(({ date }: WeighIn) => date);
+
 interface Point {
+  date: PlainDate;
   day: number;
   kg: number;
 }
@@ -37,37 +40,39 @@ function fittedAt(day: number, neighbours: Point[], typicalKg: number): number {
   return meanY - slope * meanX;
 }
 
+function toPoints(weights: readonly WeighIn[]): Point[] {
+  return weights.map(({ date, weightKg }) => ({ date, day: dayNumber(date), kg: weightKg }));
+}
+
+function smoothPoint({ date, day, kg }: Point, index: number, points: Point[]): WeighIn {
+  const within = (entries: number): Point[] =>
+    points
+      .slice(Math.max(0, index - entries), index + entries + 1)
+      .filter(point => Math.abs(point.day - day) <= REACH_DAYS);
+  return {
+    date,
+    weightKg: fittedAt(day, within(REACH_DAYS), median(within(2), point => point.kg) ?? kg),
+  };
+}
+
 /** The smoothed weight on each day that has an entry. Entries across a long gap do not pull on each other. */
 export function weightTrend(weights: readonly WeighIn[]): WeighIn[] {
-  const points = weights.map(({ date, weightKg }) => ({
-    date,
-    day: dayNumber(date),
-    kg: weightKg,
-  }));
-  return points.map(({ date, day, kg }, index) => {
-    const within = (entries: number): Point[] =>
-      points
-        .slice(Math.max(0, index - entries), index + entries + 1)
-        .filter(point => Math.abs(point.day - day) <= REACH_DAYS);
-    return {
-      date,
-      weightKg: fittedAt(day, within(REACH_DAYS), median(within(2), point => point.kg) ?? kg),
-    };
-  });
+  return toPoints(weights).map(smoothPoint);
 }
 
 /** The trend at the entry nearest to a date, if there is one within a week of it. */
 function trendNear(weights: readonly WeighIn[], date: PlainDate): WeighIn | undefined {
-  const [from, to] = [
-    plusDays(date, -NEAR_DAYS - REACH_DAYS),
-    plusDays(date, NEAR_DAYS + REACH_DAYS),
-  ];
-  const distance = (entry: WeighIn): number => Math.abs(daysBetween(entry.date, date));
-  const nearest = least(
-    weightTrend(weights.filter(entry => entry.date >= from && entry.date <= to)),
-    distance,
+  const points = toPoints(
+    weights.slice(
+      dateBisector.left(weights, plusDays(date, -NEAR_DAYS - REACH_DAYS)),
+      dateBisector.right(weights, plusDays(date, NEAR_DAYS + REACH_DAYS)),
+    ),
   );
-  return nearest && distance(nearest) <= NEAR_DAYS ? nearest : undefined;
+  const day = dayNumber(date);
+  const nearest = least(points, point => Math.abs(point.day - day));
+  return nearest && Math.abs(nearest.day - day) <= NEAR_DAYS
+    ? smoothPoint(nearest, points.indexOf(nearest), points)
+    : undefined;
 }
 
 /** The trend's change between two dates, or undefined without an entry near each. */

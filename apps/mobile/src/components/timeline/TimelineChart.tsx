@@ -16,7 +16,7 @@ export type { Timeline };
 /** Weight over dose steps, with lanes of marks below. Touching it reads out a day. */
 export function TimelineChart({ timeline }: { timeline: Timeline }): ReactNode {
   const { accent } = useColors();
-  const [width, onLayout] = useWidth();
+  const [width, measureProps] = useWidth();
   const [touched, setTouched] = useState<PlainDate>();
   const layout = useMemo(() => layOut(timeline, width), [timeline, width]);
   // Kept, so that a moving finger redraws only its line.
@@ -49,7 +49,7 @@ export function TimelineChart({ timeline }: { timeline: Timeline }): ReactNode {
         accessible
         role="img"
         aria-label={summaryOf(timeline)}
-        onLayout={onLayout}
+        {...measureProps}
         onStartShouldSetResponder={() => true}
         onResponderGrant={follow}
         onResponderMove={follow}

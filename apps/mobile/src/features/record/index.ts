@@ -1,4 +1,5 @@
 import type { Feature } from '../../navigation/index.ts';
+import { RecordLogs } from './components/RecordLogs.tsx';
 import { MemberRecordScreen } from './screens/MemberRecordScreen.tsx';
 
 declare module '../../navigation/routes.ts' {
@@ -17,4 +18,5 @@ export const record: Feature = {
       component: MemberRecordScreen,
     },
   ],
+  recordTabs: [{ name: 'logs', title: 'Logs', roles: ['doctor', 'coach'], component: RecordLogs }],
 };

@@ -1,9 +1,11 @@
 import { DocumentDirectoryPath, mkdir } from '@dr.pogodin/react-native-fs';
 import * as Keychain from 'react-native-keychain';
-import { createMMKV, deleteMMKV, existsMMKV } from 'react-native-mmkv';
+import { createMMKV, deleteMMKV, existsMMKV, type MMKV } from 'react-native-mmkv';
 import type { KeyValueStore, Vault } from './vault.types.ts';
 
 const STORE_ID = 'stepwell';
+// MMKV lists all of a file's keys or none, so the many cached values have a file of their own.
+const CACHE_ID = 'stepwell-cache';
 const TOKEN_SERVICE = 'com.stepwell.app.token';
 const KEY_SERVICE = 'com.stepwell.app.storage-key';
 
@@ -27,6 +29,7 @@ async function reset(): Promise<void> {
   await writeSecret(TOKEN_SERVICE, undefined);
   await writeSecret(KEY_SERVICE, undefined);
   deleteMMKV(STORE_ID);
+  deleteMMKV(CACHE_ID);
 }
 
 // iOS keeps keychain items after an uninstall, and a restored file comes without its key.
@@ -43,17 +46,27 @@ async function storageKey(): Promise<string> {
 
 async function open(): Promise<KeyValueStore> {
   await mkdir(`${DocumentDirectoryPath}/mmkv`, { NSURLIsExcludedFromBackupKey: true });
-  const store = createMMKV({
-    id: STORE_ID,
-    encryptionKey: await storageKey(),
-    encryptionType: 'AES-256',
-    recoveryStrategy: 'recover-on-error',
-  });
+  const encryptionKey = await storageKey();
+  const openFile = (id: string): MMKV =>
+    createMMKV({
+      id,
+      encryptionKey,
+      encryptionType: 'AES-256',
+      recoveryStrategy: 'recover-on-error',
+    });
+  const durable = openFile(STORE_ID);
+  const cache = openFile(CACHE_ID);
   return {
-    get: key => store.getString(key),
-    set: (key, value) => store.set(key, value),
-    remove: key => store.remove(key),
-    keys: prefix => store.getAllKeys().filter(key => key.startsWith(prefix)),
+    get: key => cache.getString(key) ?? durable.getString(key),
+    set: (key, value, options) => (options?.durable ? durable : cache).set(key, value),
+    remove(key) {
+      durable.remove(key);
+      cache.remove(key);
+    },
+    keys: (prefix, options) =>
+      (options?.durable ? [durable] : [durable, cache])
+        .flatMap(file => file.getAllKeys())
+        .filter(key => key.startsWith(prefix)),
   };
 }
 

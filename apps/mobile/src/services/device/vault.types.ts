@@ -3,7 +3,8 @@ export interface KeyValueStore {
   /** In a browser, only a `durable` value outlives its tab. */
   set(key: string, value: string, options?: { durable: boolean }): void;
   remove(key: string): void;
-  keys(prefix: string): string[];
+  /** With `durable`, only durable keys are scanned, so the cost does not grow with the history. */
+  keys(prefix: string, options?: { durable: boolean }): string[];
 }
 
 /** The device's private storage. */

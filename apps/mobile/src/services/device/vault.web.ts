@@ -45,7 +45,10 @@ function open(): Promise<KeyValueStore> {
       durable.delete(key);
       forTab.delete(key);
     },
-    keys: prefix => [...durable.keys(), ...forTab.keys()].filter(key => key.startsWith(prefix)),
+    keys: (prefix, options) =>
+      [...durable.keys(), ...(options?.durable ? [] : forTab.keys())].filter(key =>
+        key.startsWith(prefix),
+      ),
   });
 }
 

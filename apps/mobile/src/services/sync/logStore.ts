@@ -1,8 +1,6 @@
 import {
   type ChangeResult,
   checkChange,
-  type DateRange,
-  dateOfLog,
   type Log,
   LOG_TYPES,
   type LogInput,
@@ -11,29 +9,22 @@ import {
   type Moment,
   stampAfter,
 } from '@stepwell/domain';
+import { group } from 'd3-array';
 import { createStore } from 'zustand/vanilla';
 import type { OwnerStorage } from '../ownerStorage.ts';
-import { DayIndex } from './dayIndex.ts';
+import { getRecordId, type LogSlice, selectSlice, type SortKey } from './dayIndex.ts';
 import { type Identity, Outbox, type Unsent, type UnsentRecord } from './outbox.ts';
-import { ServerCopy } from './serverCopy.ts';
+import { getSortKey, ServerCopy } from './serverCopy.ts';
 
 /** A log as screens see it. */
 export type Entry<T extends LogType> = Log<T> & { type: T; unsent?: Unsent };
-
-/** Any of: a first day, a last day, and how many of the newest to keep. */
-export type LogSlice = Partial<DateRange> & { last?: number };
-
-interface Shelf {
-  copy: ServerCopy;
-  index: DayIndex;
-}
 
 /** The member's logs: the outbox laid over the server's copy, so a pull never hides an unsent edit. */
 export class LogStore {
   /** Counts the changes to each type, for screens to subscribe to. */
   readonly versions = createStore<Partial<Record<LogType, number>>>(() => ({}));
   private readonly outbox: Outbox;
-  private readonly shelves = new Map<LogType, Shelf>();
+  private readonly serverCopies = new Map<LogType, ServerCopy>();
 
   constructor(
     private readonly storage: OwnerStorage,
@@ -45,9 +36,7 @@ export class LogStore {
 
   /** Oldest first. */
   list<T extends LogType>(type: T, slice: LogSlice = {}): Entry<T>[] {
-    return this.shelf(type)
-      .index.ids(slice)
-      .flatMap(id => this.get(type, id) ?? []);
+    return this.listSortKeys(type, slice).flatMap(key => this.get(type, getRecordId(key)) ?? []);
   }
 
   get<T extends LogType>(type: T, id: string): Entry<T> | undefined {
@@ -106,11 +95,27 @@ export class LogStore {
 
   /** After the server is restored from a backup, it may lack anything that the phone holds. */
   queueEverything(): void {
-    const held = LOG_TYPES.flatMap(type => this.shelf(type).copy.all());
+    const held = LOG_TYPES.flatMap(type => this.getServerCopy(type).listAll());
     for (const record of held) {
       if (!this.outbox.get(record)) this.outbox.put(record);
     }
     this.show(held);
+  }
+
+  private listSortKeys(type: LogType, slice: LogSlice): SortKey[] {
+    const unsent = this.outbox.listByType(type);
+    // Each unsent change can hide one of the server's records, so that many more are read.
+    const last = slice.last && slice.last + unsent.length;
+    const serverKeys = this.getServerCopy(type).listSortKeys({ ...slice, last });
+    if (unsent.length === 0) return serverKeys;
+
+    const { timeZone } = this.present();
+    const unsentIds = new Set(unsent.map(({ id }) => id));
+    const sortKeys = [
+      ...serverKeys.filter(key => !unsentIds.has(getRecordId(key))),
+      ...unsent.flatMap(record => getSortKey(record, timeZone) ?? []),
+    ];
+    return selectSlice(sortKeys.sort(), slice);
   }
 
   private edit(changes: Pick<LogRecord, 'type' | 'id' | 'deleted'>[]): void {
@@ -131,39 +136,24 @@ export class LogStore {
 
   private keep(records: LogRecord[]): void {
     const { timeZone } = this.present();
-    for (const record of records)
-      this.shelf(record.type).copy.put(record, dateOfLog(record, timeZone) ?? '');
+    for (const [type, ofType] of group(records, record => record.type))
+      this.getServerCopy(type).putAll(ofType, timeZone);
   }
 
   private newest(type: LogType, id: string): LogRecord | undefined {
-    return this.outbox.get({ type, id }) ?? this.shelf(type).copy.get(id);
+    return this.outbox.get({ type, id }) ?? this.getServerCopy(type).get(id);
   }
 
   private show(changed: Identity[]): void {
     if (changed.length === 0) return;
-    this.reindex(changed);
     this.versions.setState(versions =>
       Object.fromEntries(changed.map(({ type }) => [type, (versions[type] ?? 0) + 1])),
     );
   }
 
-  private reindex(changed: Identity[]): void {
-    const { timeZone } = this.present();
-    for (const { type, id } of changed) {
-      const record = this.newest(type, id);
-      if (!record || record.deleted) this.shelf(type).index.remove(id);
-      else this.shelf(type).index.put(id, dateOfLog(record, timeZone) ?? '');
-    }
-  }
-
-  private shelf(type: LogType): Shelf {
-    let shelf = this.shelves.get(type);
-    if (!shelf) {
-      const copy = new ServerCopy(this.storage.cache, type);
-      shelf = { copy, index: new DayIndex(copy.places()) };
-      this.shelves.set(type, shelf);
-      this.reindex(this.unsent().filter(record => record.type === type));
-    }
-    return shelf;
+  private getServerCopy(type: LogType): ServerCopy {
+    const copy = this.serverCopies.get(type) ?? new ServerCopy(this.storage.cache, type);
+    this.serverCopies.set(type, copy);
+    return copy;
   }
 }

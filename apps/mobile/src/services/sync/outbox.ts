@@ -1,4 +1,4 @@
-import type { LogRecord } from '@stepwell/domain';
+import type { LogRecord, LogType } from '@stepwell/domain';
 import { sort } from 'd3-array';
 import type { Folder } from '../ownerStorage.ts';
 
@@ -32,6 +32,10 @@ export class Outbox {
 
   inOrder(): UnsentRecord[] {
     return sort(this.records.values(), ({ unsent }) => unsent.turn);
+  }
+
+  listByType(type: LogType): UnsentRecord[] {
+    return [...this.records.values()].filter(record => record.type === type);
   }
 
   get(identity: Identity): UnsentRecord | undefined {

@@ -1,53 +1,61 @@
-import type { LogRecord, LogType } from '@stepwell/domain';
+import { dateOfLog, type LogRecord, type LogType } from '@stepwell/domain';
 import type { Folder } from '../ownerStorage.ts';
+import { createSortKey, DayIndex, getRecordId, type LogSlice, type SortKey } from './dayIndex.ts';
 
-// Tombstones are kept, so that a new record with the same id is stamped later than the delete.
-const DELETED = 'deleted';
-
-interface Held {
-  day: string;
-  record?: LogRecord;
+interface StoredRecord {
+  /** Tombstones are kept too, so that a new record with the same id is stamped after the delete. */
+  record: LogRecord;
+  sortKey?: SortKey;
 }
 
-/** One type's records as the server last gave them. The key holds the day, so listing parses nothing. */
+/** A tombstone has none. */
+export function getSortKey(record: LogRecord, timeZone: string): SortKey | undefined {
+  return record.deleted ? undefined : createSortKey(dateOfLog(record, timeZone) ?? '', record.id);
+}
+
+/** One type's records as the server last gave them. Each is parsed when it is first read. */
 export class ServerCopy {
-  private readonly held = new Map<string, Held>();
+  private readonly parsed = new Map<string, StoredRecord | undefined>();
+  private readonly index: DayIndex;
   private readonly prefix: string;
 
   constructor(
-    private readonly folder: Folder,
+    private readonly storage: Folder,
     type: LogType,
   ) {
-    this.prefix = `log/${type}/`;
-    for (const key of folder.keys(this.prefix)) {
-      const [day = '', id = ''] = key.split('/');
-      this.held.set(id, { day });
-    }
-  }
-
-  /** `day/id` of every live record. */
-  places(): string[] {
-    return [...this.held]
-      .filter(([, { day }]) => day !== DELETED)
-      .map(([id, { day }]) => `${day}/${id}`);
-  }
-
-  all(): LogRecord[] {
-    return [...this.held.keys()].flatMap(id => this.get(id) ?? []);
+    this.prefix = `logs/${type}/record/`;
+    this.index = new DayIndex(storage, `logs/${type}/index/`);
   }
 
   get(id: string): LogRecord | undefined {
-    const held = this.held.get(id);
-    return held && (held.record ??= this.folder.read(`${this.prefix}${held.day}/${id}`));
+    return this.load(id)?.record;
   }
 
-  // After a crash between these two steps the record comes again: the cursor and the outbox move later.
-  put(record: LogRecord, liveDay: string): void {
-    const day = record.deleted ? DELETED : liveDay;
-    const before = this.held.get(record.id);
-    if (before && before.day !== day)
-      this.folder.remove(`${this.prefix}${before.day}/${record.id}`);
-    this.folder.write(`${this.prefix}${day}/${record.id}`, record);
-    this.held.set(record.id, { day, record });
+  listSortKeys(slice: LogSlice): SortKey[] {
+    // A crash in `putAll` can leave a sort key that its record never got.
+    return this.index.list(slice).filter(key => this.load(getRecordId(key))?.sortKey === key);
+  }
+
+  /** Includes tombstones, and scans every key on the device. */
+  listAll(): LogRecord[] {
+    return this.storage.keys(this.prefix).flatMap(id => this.get(id) ?? []);
+  }
+
+  /** After a crash in here the records come again, because the cursor and the outbox move later. */
+  putAll(records: LogRecord[], timeZone: string): void {
+    const updates = records.map(record => ({ record, sortKey: getSortKey(record, timeZone) }));
+    this.index.update(
+      records.flatMap(({ id }) => this.load(id)?.sortKey ?? []),
+      updates.flatMap(({ sortKey }) => sortKey ?? []),
+    );
+    for (const stored of updates) {
+      this.storage.write(this.prefix + stored.record.id, stored);
+      this.parsed.set(stored.record.id, stored);
+    }
+  }
+
+  private load(id: string): StoredRecord | undefined {
+    if (!this.parsed.has(id)) this.parsed.set(id, this.storage.read(this.prefix + id));
+    return this.parsed.get(id);
   }
 }

@@ -3,7 +3,6 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { Injectable } from '@nestjs/common';
 import { ClinicService } from '../../clinic/clinic.service.ts';
 import { CareRecords } from '../careRecords.ts';
-import { drawSummary } from './drawSummary.ts';
 import type { Room } from './sections.ts';
 
 const MOST_PAGES = 2;
@@ -23,6 +22,8 @@ export class SummaryService {
 
   /** A long record is drawn again, with fewer rows and shorter texts, until it fits. */
   async pdfOf(memberId: string): Promise<Buffer> {
+    // Imported on first use, because PDFKit and its font engine are slow to load.
+    const { drawSummary } = await import('./drawSummary.ts');
     const record = await this.records.of(memberId);
     const clinic = await this.clinic.get();
     let pdf = drawSummary(record, clinic, AMPLE);

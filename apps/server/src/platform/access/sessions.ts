@@ -10,6 +10,8 @@ import {
   Problem,
   type Role,
 } from '@stepwell/domain';
+import { index } from 'd3-array';
+import DataLoader from 'dataloader';
 import { Database } from '../database/database.ts';
 import { Jobs } from '../jobs.ts';
 import { Clock } from '../ports.ts';
@@ -26,6 +28,12 @@ function expiryFor(role: Role, lastUse: Instant): Instant {
 
 @Injectable()
 export class Sessions {
+  // Requests that arrive in one turn of the event loop share a query. Nothing is cached.
+  private readonly sessionLoader = new DataLoader(
+    (tokenHashes: readonly string[]) => this.findSessions(tokenHashes),
+    { cache: false, batchScheduleFn: setImmediate },
+  );
+
   constructor(
     private readonly db: Database,
     private readonly clock: Clock,
@@ -50,7 +58,7 @@ export class Sessions {
   async actorFor(token: unknown): Promise<Actor> {
     const now = this.clock.now();
     const session =
-      typeof token === 'string' ? await this.find(hash('sha256', token), now) : undefined;
+      typeof token === 'string' ? await this.sessionLoader.load(hash('sha256', token)) : undefined;
     if (session?.id === null)
       throw new Problem(401, 'account_deleted', 'This account has been deleted.');
     if (!session || session.expiresAt <= now)
@@ -76,8 +84,9 @@ export class Sessions {
     await this.db.sql`delete from sessions where token_hash = ${tokenHash}`;
   }
 
-  private async find(tokenHash: string, now: Instant): Promise<SessionRow | undefined> {
-    const [session] = await this.db.sql<SessionRow>`
+  private async findSessions(tokenHashes: readonly string[]): Promise<(SessionRow | undefined)[]> {
+    const now = this.clock.now();
+    const sessions = await this.db.sql<SessionRow>`
       select users.id, role, display_name, token_hash, expires_at, time_zone,
         users.id || array(
           select doctor_id from covers where cover_id = users.id and starts_at <= ${now} and ends_at > ${now}
@@ -85,7 +94,8 @@ export class Sessions {
       from sessions
       left join users on users.id = user_id
       left join profiles on member_id = user_id
-      where token_hash = ${tokenHash} and deactivated_at is null`;
-    return session;
+      where token_hash = any(${tokenHashes}) and deactivated_at is null`;
+    const sessionsByHash = index(sessions, ({ tokenHash }) => tokenHash);
+    return tokenHashes.map(tokenHash => sessionsByHash.get(tokenHash));
   }
 }

@@ -1,7 +1,12 @@
 import { type Dose, type PlainDate, profileRoutes, type WeighIn } from '@stepwell/domain';
-import { type Entry, type Read, useMemberLogs, useRead } from '../../../hooks/index.ts';
+import {
+  type Entry,
+  type JoinedReads,
+  type Read,
+  useMemberLogs,
+  useRead,
+} from '../../../hooks/index.ts';
 import { useDoses } from '../../treatment/hooks/useDoses.ts';
-import type { Derived } from '../../treatment/hooks/useLocalRecord.ts';
 
 export function useVisitedMember(id: string): Read<typeof profileRoutes.ofMember> {
   return useRead(profileRoutes.ofMember, { params: { id } });
@@ -14,7 +19,7 @@ export interface RecordSince {
   reports: Entry<'symptom'>[];
 }
 
-export function useRecordSince(memberId: string, from: PlainDate): Derived<RecordSince> {
+export function useRecordSince(memberId: string, from: PlainDate): JoinedReads<RecordSince> {
   const weights = useMemberLogs(memberId, 'weight');
   const reports = useMemberLogs(memberId, 'symptom', { from });
   const doses = useDoses(memberId);

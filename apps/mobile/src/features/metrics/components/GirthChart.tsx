@@ -37,7 +37,7 @@ interface Point {
 
 function GirthLine({ points, today }: { points: Point[]; today: PlainDate }): ReactNode {
   const colors = useColors();
-  const [width, onLayout] = useWidth();
+  const [width, measureProps] = useWidth();
   const [first = today, last = today] = extent(points, ({ date }) => date);
   const [shortest = 0, longest = 0] = extent(points, ({ length }) => length);
   const x = scaleLinear([dayNumber(first), dayNumber(last)], [AXIS + 6, width - 6]);
@@ -45,7 +45,7 @@ function GirthLine({ points, today }: { points: Point[]; today: PlainDate }): Re
   const dots = points.map(({ date, length }) => [x(dayNumber(date)), y(length)]);
 
   return (
-    <View aria-hidden onLayout={onLayout} style={{ height: HEIGHT }}>
+    <View aria-hidden {...measureProps} style={{ height: HEIGHT }}>
       <Svg width={width} height={HEIGHT} style={{ position: 'absolute' }}>
         {y.ticks(3).map(tick => (
           <G key={tick}>

@@ -30,7 +30,7 @@ export function WeekBars({
   textOf,
 }: WeekBarsProps): ReactNode {
   const colors = useColors();
-  const [width, onLayout] = useWidth();
+  const [width, measureProps] = useWidth();
   const logged = days.map(({ total }) => total).filter(Boolean);
   const overall = summary === 'Total' ? sum(logged) : mean(logged);
   const spoken = days.map(({ date, total }) => `${formatDate(date, 'EEEE')} ${textOf(total)}`);
@@ -52,7 +52,7 @@ export function WeekBars({
         accessible
         role="img"
         aria-label={spoken.join(', ')}
-        onLayout={onLayout}
+        {...measureProps}
         style={{ height: HEIGHT }}
       >
         <Svg width={width} height={HEIGHT} style={{ position: 'absolute' }}>

@@ -1,7 +1,7 @@
 import { type Food, kcalText, usualGrams } from '@stepwell/domain';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import {
   EmptyState,
   LatestRows,
@@ -13,6 +13,9 @@ import {
 } from '../../../components/index.ts';
 import { useLog, useLogs } from '../../../hooks/index.ts';
 import { useRecentHelpings } from '../hooks/useFoods.ts';
+
+/** About as many as fit above a keyboard. */
+const INITIAL_RESULT_COUNT = 6;
 
 export type PickFood = (foodId: string, grams: number) => void;
 
@@ -44,13 +47,19 @@ export function FoundFoods({
   onPick,
   onCreate,
 }: ListProps & { title: string; foods: Food[] }): ReactNode {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const shown = isExpanded ? foods : foods.slice(0, INITIAL_RESULT_COUNT);
   return (
     <Section title={title} action={<LinkButton text="Create food" onPress={onCreate} />}>
       <RowCard>
-        {foods.map(food => (
-          <FoodRow key={food.id} food={food} onPick={onPick} />
+        {/* Keyed by rank, so that a keystroke updates the rows' text and mounts none. */}
+        {shown.map((food, rank) => (
+          <FoodRow key={rank} food={food} onPick={onPick} />
         ))}
       </RowCard>
+      {shown.length < foods.length && (
+        <LinkButton text="Show more results" onPress={() => setIsExpanded(true)} />
+      )}
       {foods.length === 0 && (
         <EmptyState
           icon={SearchX}

@@ -1,5 +1,5 @@
 import { bundledFood, type Food, foodSearch, type Helping } from '@stepwell/domain';
-import { useDeferredValue, useEffect, useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useLogs } from '../../../hooks/index.ts';
 
 const MEALS_LOOKED_AT = 60;
@@ -10,10 +10,9 @@ export function useFoodById(): (id: string) => Food | undefined {
   return id => own.find(food => food.id === id) ?? bundledFood(id);
 }
 
-/** Undefined while nothing is typed. The results may trail the typing, which never waits for them. */
-export function useFoodResults(typed: string): Food[] | undefined {
+/** Undefined while nothing is typed. */
+export function useFoodResults(query: string): Food[] | undefined {
   const own = useLogs('food');
-  const query = useDeferredValue(typed.trim());
   const search = useMemo(() => foodSearch(own), [own]);
   // Builds the index once the screen has drawn, so that the first keystroke does not.
   useEffect(() => {

@@ -1,24 +1,20 @@
-import { kcalText, LONGEST_FOOD_QUERY, MealSlot, nutrientsIn } from '@stepwell/domain';
-import CircleX from 'lucide-react-native/icons/circle-x';
-import Search from 'lucide-react-native/icons/search';
+import { kcalText, MealSlot, nutrientsIn } from '@stepwell/domain';
 import { type ReactNode, useState } from 'react';
 import { Keyboard, ScrollView } from 'react-native';
 import {
   Button,
   Card,
   FailureBanner,
-  Icon,
   LinkButton,
   ScreenFrame,
   Text,
-  TextField,
-  Touchable,
   useContentStyle,
 } from '../../../components/index.ts';
 import { useLog } from '../../../hooks/index.ts';
 import { useNavigator, useParams } from '../../../navigation/index.ts';
 import { space, themedStyles } from '../../../theme/index.ts';
 import { FamiliarFoods, FoundFoods } from '../components/FoodLists.tsx';
+import { FoodSearchField } from '../components/FoodSearchField.tsx';
 import { OwnFoodSheet } from '../components/OwnFoodSheet.tsx';
 import { PortionFields } from '../components/PortionFields.tsx';
 import { SwapCard } from '../components/SwapCard.tsx';
@@ -56,27 +52,7 @@ export function FoodSearchScreen(): ReactNode {
     <ScreenFrame
       title={`Add to ${slot}`}
       caption={caption}
-      header={
-        <TextField
-          label="Search foods"
-          placeholder="Search foods"
-          hideLabel
-          icon={Search}
-          autoFocus
-          autoCorrect={false}
-          enterKeyHint="search"
-          maxLength={LONGEST_FOOD_QUERY}
-          value={query}
-          onChange={search}
-          end={
-            (!!query || !!food) && (
-              <Touchable label="Clear search" onPress={() => search('')} style={styles.clear}>
-                <Icon icon={CircleX} color="muted" />
-              </Touchable>
-            )
-          }
-        />
-      }
+      header={<FoodSearchField onSearch={search} hasPickedFood={!!food} />}
       footer={
         food && (
           <>
@@ -109,9 +85,7 @@ export function FoodSearchScreen(): ReactNode {
           </Text>
         )}
       </ScrollView>
-      {sheet === 'create' && (
-        <OwnFoodSheet name={query.trim()} onSaved={onPick} onClose={onClose} />
-      )}
+      {sheet === 'create' && <OwnFoodSheet name={query} onSaved={onPick} onClose={onClose} />}
       {sheet === 'edit' && <OwnFoodSheet food={ownFood} onClose={onClose} />}
     </ScreenFrame>
   );
@@ -120,5 +94,4 @@ export function FoodSearchScreen(): ReactNode {
 const useStyles = themedStyles(colors => ({
   body: { gap: space.md },
   picked: { borderWidth: 2, borderColor: colors.accent },
-  clear: { alignItems: 'center', justifyContent: 'center', marginRight: -space.sm },
 }));

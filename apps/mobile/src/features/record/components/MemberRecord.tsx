@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { Loaded, Row, Screen, Segments } from '../../../components/index.ts';
 import { useMemberProfile, useSession } from '../../../hooks/index.ts';
-import { type OfMember, Slot, useFeatures, useNavigator } from '../../../navigation/index.ts';
+import { useFeatures, useNavigator } from '../../../navigation/index.ts';
 import { isNotFound } from '../../../services/http.ts';
 import { useMedicineSummary } from '../../prescribing/hooks/usePrescribing.ts';
 import { ActionsBar, ActionsColumn } from './RecordActions.tsx';
@@ -11,10 +11,6 @@ import { RecordOverview } from './RecordOverview.tsx';
 
 /** In a narrower window, a third column would squeeze the timeline. */
 const THREE_COLUMNS_FROM = 1240;
-
-function RecordLogs({ member }: OfMember): ReactNode {
-  return <Slot name="recordLogs" member={member} />;
-}
 
 interface MemberRecordProps {
   memberId: string;
@@ -31,12 +27,9 @@ export function MemberRecord({ memberId, tab, onBack }: MemberRecordProps): Reac
   const profile = useMemberProfile(memberId);
   const member = isNotFound(profile.error) ? undefined : profile.data;
 
-  const tabs = [
-    { name: 'logs', title: 'Logs', component: RecordLogs },
-    ...useFeatures()
-      .flatMap(({ recordTabs = [] }) => recordTabs)
-      .filter(({ roles }) => roles.includes(role)),
-  ];
+  const tabs = useFeatures()
+    .flatMap(({ recordTabs = [] }) => recordTabs)
+    .filter(({ roles }) => roles.includes(role));
   const chosen = tabs.find(({ name }) => name === tab);
 
   return (

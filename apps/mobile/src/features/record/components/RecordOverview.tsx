@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Card, Loaded, Text } from '../../../components/index.ts';
+import { Card, Deferred, Loaded, Text } from '../../../components/index.ts';
 import { useMemberLogs } from '../../../hooks/index.ts';
 import { type OfMember, Slot } from '../../../navigation/index.ts';
 import { ProgressInsights } from '../../weight/components/ProgressInsights.tsx';
@@ -24,12 +24,16 @@ export function RecordOverview({ member, besideColumn }: RecordOverviewProps): R
           Treatment timeline
         </Text>
         <Loaded query={weights} skeleton={[44, 260]}>
-          {loaded => <TreatmentTimeline member={member} weights={loaded} />}
+          {() => <TreatmentTimeline member={member} />}
         </Loaded>
       </Card>
       {!besideColumn && <RecordRows member={member} />}
       <Slot name="recordCards" member={member} />
-      {weights.data && <ProgressInsights member={member} weights={weights.data} />}
+      {weights.data && (
+        <Deferred>
+          <ProgressInsights member={member} />
+        </Deferred>
+      )}
       <AboutMember member={member} />
     </>
   );

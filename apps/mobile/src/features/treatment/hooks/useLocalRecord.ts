@@ -10,8 +10,6 @@ import {
 } from '../../../hooks/index.ts';
 import { type LocalRecord, momentOfRecord } from '../service/localDoses.ts';
 
-export type Derived<Data> = JoinedReads<Data>;
-
 /** Derives from the member's own record, again when it changes and each minute. `derive` must be stable. */
 export function useLocalRecord<Data>(derive: (record: LocalRecord) => Data): JoinedReads<Data> {
   const { userId, zones } = useProfile();

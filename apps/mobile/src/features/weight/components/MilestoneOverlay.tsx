@@ -1,4 +1,5 @@
 import {
+  findMilestones,
   firstName,
   formatDate,
   type Milestone,
@@ -23,6 +24,8 @@ import { useLogs, useLogStore, useProfile } from '../../../hooks/index.ts';
 import { present } from '../../../services/present.ts';
 import { useMilestones } from '../hooks/useMilestones.ts';
 import { Medal } from './Medal.tsx';
+
+const RECENT_WEIGHT_COUNT = 30;
 
 function Celebration({
   milestone,
@@ -80,16 +83,28 @@ function Celebration({
   );
 }
 
-/** One card for all that is unseen. Seeing it is a log, so it shows once per account, offline too. */
-export function MilestoneOverlay(): ReactNode {
+function UnseenMilestones({
+  isUnseen,
+}: {
+  isUnseen: (milestone: Milestone) => boolean;
+}): ReactNode {
   const logs = useLogStore();
-  const seen = new Set(useLogs('acknowledgement').map(({ id }) => id));
-  const unseen = useMilestones().filter(({ id }) => !seen.has(id));
+  const unseen = useMilestones().filter(isUnseen);
   const biggest = unseen.findLast(({ type }) => type === 'goal_reached') ?? unseen.at(-1);
+
   const acknowledge = (): void =>
     logs.saveAll(
       'acknowledgement',
       unseen.map(({ id }) => ({ id, seenAt: present().now })),
     );
   return biggest && <Celebration milestone={biggest} onClose={acknowledge} />;
+}
+
+/** One card for all that is unseen. Seeing it is a log, so it shows once per account, offline too. */
+export function MilestoneOverlay(): ReactNode {
+  const seenIds = new Set(useLogs('acknowledgement').map(({ id }) => id));
+  const isUnseen = ({ id }: Milestone): boolean => !seenIds.has(id);
+  // This runs at each launch and save, so the whole history is read only if a recent weight qualifies.
+  const recent = findMilestones(useProfile(), useLogs('weight', { last: RECENT_WEIGHT_COUNT }));
+  return recent.some(isUnseen) && <UnseenMilestones isUnseen={isUnseen} />;
 }

@@ -6,10 +6,8 @@ import {
   doseTally,
   doseText,
   type PlainDate,
-  type Profile,
   progressText,
   shortDate,
-  type WeighIn,
   weeklyRate,
   weightChangeKg,
   weightChangeText,
@@ -18,7 +16,8 @@ import {
 } from '@stepwell/domain';
 import type { ReactNode } from 'react';
 import { ListRow, RowCard, Section, Text } from '../../../components/index.ts';
-import { useToday, useUnits } from '../../../hooks/index.ts';
+import { useLogsSince, useToday, useUnits } from '../../../hooks/index.ts';
+import type { OfMember } from '../../../navigation/index.ts';
 import { useDoses } from '../../treatment/hooks/useDoses.ts';
 import { useDoseSteps } from '../hooks/useDoseSteps.ts';
 
@@ -47,13 +46,9 @@ function datesOf({ from, until }: DoseStep, today: PlainDate): string {
     : `Since ${shortDate(from, today)}`;
 }
 
-interface ProgressInsightsProps {
-  member: Profile;
-  weights: readonly WeighIn[];
-}
-
 /** Facts only: nothing here forecasts or advises. */
-export function ProgressInsights({ member, weights }: ProgressInsightsProps): ReactNode {
+export function ProgressInsights({ member }: OfMember): ReactNode {
+  const weights = useLogsSince(member.userId, 'weight');
   const units = useUnits();
   const today = useToday();
   const steps = useDoseSteps(member.userId).filter(({ from, until }) => from !== until);

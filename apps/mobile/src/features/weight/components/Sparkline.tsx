@@ -13,7 +13,7 @@ const MARGIN = 6;
 
 export function Sparkline({ trend }: { trend: WeighIn[] }): ReactNode {
   const colors = useColors();
-  const [width, onLayout] = useWidth();
+  const [width, measureProps] = useWidth();
   const [firstDay = 0, lastDay = 0] = extent(trend, ({ date }) => dayNumber(date));
   const [lowest = 0, highest = 0] = extent(trend, ({ weightKg }) => weightKg);
   const x = scaleLinear([firstDay, lastDay], [1, width - MARGIN]);
@@ -26,7 +26,7 @@ export function Sparkline({ trend }: { trend: WeighIn[] }): ReactNode {
   const [endX, endY] = points.at(-1) ?? [];
 
   return (
-    <View aria-hidden onLayout={onLayout} style={{ height: HEIGHT }}>
+    <View aria-hidden {...measureProps} style={{ height: HEIGHT }}>
       <Svg width={width} height={HEIGHT} style={{ position: 'absolute' }}>
         <Defs>
           <LinearGradient id="under-trend" x1="0" y1="0" x2="0" y2="1">

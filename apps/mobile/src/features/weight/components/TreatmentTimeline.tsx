@@ -1,16 +1,9 @@
-import {
-  lastDays,
-  type PlainDate,
-  plusDays,
-  type Profile,
-  type WeighIn,
-  weightTrend,
-} from '@stepwell/domain';
+import { lastDays, type PlainDate, plusDays, weightTrend } from '@stepwell/domain';
 import { max, min } from 'd3-array';
 import { type ReactNode, useMemo, useState } from 'react';
 import { Column, Segments, TimelineChart } from '../../../components/index.ts';
-import { useToday, useUnits } from '../../../hooks/index.ts';
-import { useFeatures } from '../../../navigation/index.ts';
+import { useLogsSince, useToday, useUnits } from '../../../hooks/index.ts';
+import { type OfMember, useFeatures } from '../../../navigation/index.ts';
 import { useDoseSteps } from '../hooks/useDoseSteps.ts';
 
 const PERIODS = { month: '30 days', quarter: '90 days', all: 'All' };
@@ -19,19 +12,19 @@ const SHORTEST_DAYS = 7;
 // Entries just before the period still shape the start of its trend.
 const LEAD_IN_DAYS = 21;
 
-interface TreatmentTimelineProps {
-  member: Profile;
-  /** All of them, oldest first. */
-  weights: readonly WeighIn[];
-}
-
 /** The same picture for the member and their care team, with every feature's marks on it. */
-export function TreatmentTimeline({ member, weights }: TreatmentTimelineProps): ReactNode {
+export function TreatmentTimeline({ member }: OfMember): ReactNode {
   const units = useUnits();
   const viewerToday = useToday();
+  const [chosenPeriod, setChosenPeriod] = useState<keyof typeof PERIODS>();
+  const readFrom =
+    chosenPeriod === 'all' ? undefined : plusDays(viewerToday, -PERIOD_DAYS.quarter - LEAD_IN_DAYS);
+  const weights = useLogsSince(member.userId, 'weight', readFrom);
   const steps = useDoseSteps(member.userId);
   // The list of features never changes, so these hooks always run in the same order.
-  const marks = useFeatures().flatMap(feature => feature.useTimelineMarks?.(member) ?? []);
+  const marks = useFeatures().flatMap(
+    feature => feature.useTimelineMarks?.(member, readFrom) ?? [],
+  );
 
   // A member further east can already be in the viewer's tomorrow.
   const to = max([viewerToday, weights.at(-1)?.date ?? viewerToday]) as PlainDate;
@@ -40,9 +33,8 @@ export function TreatmentTimeline({ member, weights }: TreatmentTimelineProps): 
     weights[0]?.date ?? to,
     lastDays(SHORTEST_DAYS, to).from,
   ]) as PlainDate;
-  const [period, setPeriod] = useState<keyof typeof PERIODS>(
-    began < lastDays(PERIOD_DAYS.month, to).from ? 'quarter' : 'month',
-  );
+  const period =
+    chosenPeriod ?? (began < lastDays(PERIOD_DAYS.month, to).from ? 'quarter' : 'month');
   const from =
     period === 'all' ? began : (max([began, lastDays(PERIOD_DAYS[period], to).from]) as PlainDate);
 
@@ -57,7 +49,7 @@ export function TreatmentTimeline({ member, weights }: TreatmentTimelineProps): 
 
   return (
     <Column gap="md">
-      <Segments label="Period" options={PERIODS} value={period} onChange={setPeriod} />
+      <Segments label="Period" options={PERIODS} value={period} onChange={setChosenPeriod} />
       <TimelineChart
         timeline={{
           ...lines,

@@ -33,7 +33,7 @@ export function WeightSheet({
   const units = useUnits();
   const today = useToday();
   const { currentKg } = useWeightProgress();
-  const save = useSaveWeight(entry);
+  const save = useSaveWeight(entry, onClose);
   const form = useSchemaForm(
     z.object({ weightKg: typedWeight(units, entry?.weightKg), date: PlainDate, note: WeightNote }),
     {
@@ -41,9 +41,7 @@ export function WeightSheet({
       date: entry?.date ?? today,
       note: entry?.note ?? '',
     },
-    async weight => {
-      if (await save({ ...weight, note: weight.note || null })) onClose();
-    },
+    weight => save({ ...weight, note: weight.note || null }),
   );
 
   return (

@@ -4,10 +4,11 @@ import { type Entry, useLogStore, useToday, useUnits } from '../../../hooks/inde
 
 const NEARBY_DAYS = 120;
 
-/** Saves a new or changed weight, asking first where it must. Resolves to whether it saved. */
+/** Saves a new or changed weight, asking first where it must. */
 export function useSaveWeight(
   edited: Entry<'weight'> | undefined,
-): (weight: LogInput<'weight'>) => Promise<boolean> {
+  onSaved: () => void,
+): (weight: LogInput<'weight'>) => Promise<void> {
   const logs = useLogStore();
   const units = useUnits();
   const today = useToday();
@@ -38,10 +39,10 @@ export function useSaveWeight(
   };
 
   return async weight => {
-    if (!(await isMeant(weight)) || !(await mayReplace(weight))) return false;
+    if (!(await isMeant(weight)) || !(await mayReplace(weight))) return;
     // The new day is saved first, so that moving an entry can never lose it.
     logs.save('weight', weight.date, weight);
     if (edited && edited.date !== weight.date) logs.remove('weight', edited.id);
-    return true;
+    onSaved();
   };
 }

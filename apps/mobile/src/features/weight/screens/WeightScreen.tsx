@@ -5,6 +5,7 @@ import { type ReactNode, useState } from 'react';
 import {
   Button,
   Card,
+  Deferred,
   EmptyState,
   IconButton,
   LinkButton,
@@ -26,9 +27,8 @@ const ENTRIES_SHOWN = 4;
 export function WeightScreen(): ReactNode {
   const navigator = useNavigator();
   const profile = useProfile();
-  const weights = useLogs('weight');
+  const newest = useLogs('weight', { last: ENTRIES_SHOWN + 1 }).toReversed();
   const [sheet, setSheet] = useState<{ entry?: Entry<'weight'> }>();
-  const newest = weights.slice(-ENTRIES_SHOWN - 1).reverse();
 
   return (
     <Screen
@@ -41,7 +41,7 @@ export function WeightScreen(): ReactNode {
         </>
       }
     >
-      {weights.length === 0 ? (
+      {newest.length === 0 ? (
         <Card>
           <EmptyState
             icon={Weight}
@@ -56,7 +56,7 @@ export function WeightScreen(): ReactNode {
         <>
           <Card>
             <WeightHeadline />
-            <TreatmentTimeline member={profile} weights={weights} />
+            <TreatmentTimeline member={profile} />
           </Card>
           <Section
             title="Entries"
@@ -79,8 +79,11 @@ export function WeightScreen(): ReactNode {
               ))}
             </RowCard>
           </Section>
-          <ProgressInsights member={profile} weights={weights} />
-          <MilestoneList />
+          {/* These two read the whole history. */}
+          <Deferred>
+            <ProgressInsights member={profile} />
+            <MilestoneList />
+          </Deferred>
         </>
       )}
       <RowCard>

@@ -1,9 +1,17 @@
-/** The path pattern of every tab and screen that `role` can open. */
+const METRIC_TABS = ['measurement', 'water', 'sleep', 'activity'];
+
+/** The path pattern of every tab and screen that `role` can open, and of the tabs inside them. */
 export function listScreenPaths(features, role) {
   return features
-    .flatMap(({ tabs = [], screens = [] }) => [...tabs, ...screens])
+    .flatMap(({ tabs = [], screens = [], recordTabs = [] }) => [
+      ...tabs,
+      ...screens,
+      ...recordTabs.map(({ name, roles }) => ({ path: `members/:memberId/?tab=${name}`, roles })),
+    ])
     .filter(({ roles }) => roles.includes(role))
-    .map(({ path }) => path);
+    .flatMap(({ path }) =>
+      path === 'metrics/:tab' ? METRIC_TABS.map(tab => `metrics/${tab}`) : path,
+    );
 }
 
 /** Replaces the parameters in `path` with values from a member's record. `getJson` calls as that member. */
@@ -18,7 +26,6 @@ export async function fillPathParameters(path, getJson) {
     ':kind': () => (path.startsWith('chat') ? 'doctor' : 'care'),
     ':version': () => 1,
     ':slot': () => 'lunch',
-    ':tab': () => 'water',
   };
   const segments = path
     .split('/')
