@@ -87,6 +87,14 @@ describe('the treatment summary', () => {
     );
   });
 
+  it('marks a name that its font cannot print, and gives the e-mail address', async () => {
+    const subject = await clinic.addMember({ displayName: 'Wei 王 伟' });
+
+    const { text } = await readSummary(subject);
+    expect(text).toContain('Wei [in another script: see the app]');
+    expect(text).toContain(subject.email);
+  });
+
   it('fits a long record on two pages', async () => {
     const longTermMember = await clinic.addMember();
     await publishCarePlan(clinic.doctor, longTermMember, { text: 'Keep going.\n'.repeat(1000) });

@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '@stepwell/domain';
 import { Jobs } from '@stepwell/server';
 import { expect, it, onTestFinished } from 'vitest';
+import { LogWriter } from '../../apps/server/src/logs/logWriter.ts';
 import { Assessments } from '../../apps/server/src/platform/assessments.ts';
 import { flagKindsOf, weighIn } from '../scenes/caseload.ts';
 import { reportSymptom } from '../scenes/treatment.ts';
@@ -67,6 +68,27 @@ it('goes on past a member whose flags cannot be stored', async () => {
   clinic.clock.advance(MINUTE_MS);
   await clinic.settle();
   expect(await storedFlags(members, 'low_bmi')).toHaveLength(2);
+});
+
+it('assesses an urgent report ahead of members who have waited longer', async () => {
+  const [waiting, urgent] = [await clinic.addMember(), await clinic.addMember()];
+  // One transaction, so that the sweep cannot empty the queue before it is read.
+  const queue = await clinic.db.transaction(async tx => {
+    await clinic.server.get(Assessments).request(tx, waiting.id);
+    clinic.clock.advance(MINUTE_MS);
+    const report = {
+      type: 'symptom',
+      id: 'report',
+      editedAt: clinic.clock.now(),
+      date: clinic.clock.now().slice(0, 10),
+      symptom: 'vomiting',
+      severity: 'severe',
+    };
+    await clinic.server.get(LogWriter).apply({ id: urgent.id, timeZone: 'UTC' }, [report], tx);
+    return tx.sql`select member_id from member_records order by assess_at`;
+  });
+
+  expect(queue[0].memberId).toBe(urgent.id);
 });
 
 it.runIf(onPostgres)('raises and e-mails each flag once when two instances sweep', async () => {

@@ -4,7 +4,7 @@ export const WEB_DIR = '.cache/test/web';
 
 export default function setUp() {
   execSync(
-    `npx vite build -c apps/mobile/vite.config.mts --outDir ../../../${WEB_DIR} --emptyOutDir --logLevel warn`,
+    `npx vite build -c test/support/vite.config.js --outDir ../../../${WEB_DIR} --emptyOutDir --logLevel warn`,
     {
       stdio: 'inherit',
       env: { ...process.env, NODE_ENV: 'production', STEPWELL_PORTS: 'test/ports/browser.ts' },

@@ -71,7 +71,7 @@ export class AssignmentsService {
         role === 'doctor' ? { assignedDoctorId: toId } : { assignedCoachId: toId },
       );
       if (role === 'doctor') await this.bookings.handOver(tx, { memberIds });
-      await this.care.audit(tx, admin, `Assigned a ${role}`, ...memberIds);
+      await this.care.audit(tx, admin, `Assigned a ${role}`, memberIds, toId);
 
       const affectedIds = formerTeams.flatMap(team => [
         team.memberId,

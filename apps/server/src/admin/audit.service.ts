@@ -16,7 +16,8 @@ export class AuditService {
     const rows = await this.db.sql<AuditEntry>`
       select id::text, at, actor_id, subject_id, action, allowed,
         (select display_name from users where id = actor_id) as actor_name,
-        (select display_name from users where id = subject_id) as subject_name
+        (select display_name from users where id = subject_id) as subject_name,
+        (select display_name from users where id = assignee_id) as assignee_name
       from audit_log
       where id < ${cursor ?? Number.MAX_SAFE_INTEGER}
         and (${actorId}::uuid is null or actor_id = ${actorId})

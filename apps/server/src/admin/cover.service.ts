@@ -55,7 +55,7 @@ export class CoverService {
         values (${doctorId}, ${coverId}, ${startsAt}, ${endsAt})`;
       // The sweep e-mails the covering doctor about urgent flags that are already open.
       await this.assessments.request(tx, ...(await listCaseloadMemberIds(tx, doctorId)));
-      await this.care.audit(tx, admin, 'Arranged cover', doctorId);
+      await this.care.audit(tx, admin, 'Arranged cover', [doctorId], coverId);
       this.changes.for(tx, EVERY_TOPIC, [coverId]);
     });
   }
@@ -64,7 +64,7 @@ export class CoverService {
     return this.db.transaction(async tx => {
       await getStaffAccount(tx, doctorId);
       await this.deleteCover(tx, doctorId);
-      await this.care.audit(tx, admin, 'Ended cover', doctorId);
+      await this.care.audit(tx, admin, 'Ended cover', [doctorId]);
     });
   }
 

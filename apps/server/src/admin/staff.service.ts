@@ -104,7 +104,7 @@ export class StaffService {
     action: string,
     staffId: string,
   ): Promise<void> {
-    await this.care.audit(tx, admin, action, staffId);
+    await this.care.audit(tx, admin, action, [staffId]);
     // Agents' queues name their colleagues.
     this.changes.for(tx, EVERY_TOPIC, ['admin', 'support']);
   }

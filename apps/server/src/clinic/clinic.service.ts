@@ -33,7 +33,7 @@ export class ClinicService implements OnModuleInit {
   update(admin: Actor, clinic: Clinic): Promise<void> {
     return this.db.transaction(async tx => {
       await tx.manager.update(ClinicEntity, { id: true }, clinic);
-      await this.care.audit(tx, admin, 'Changed the clinic’s details', null);
+      await this.care.audit(tx, admin, 'Changed the clinic’s details', [null]);
       this.changes.for(tx, clinicRoutes.get.topic, Role.options);
     });
   }

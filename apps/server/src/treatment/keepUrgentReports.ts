@@ -14,6 +14,8 @@ export async function keepUrgentReports(
       select ${memberId}, id, date, symptom, severity
       from json_to_recordset(${JSON.stringify(urgent)}) as report (id text, date date, symptom text, severity text)
       on conflict do nothing`;
+    // The sweep takes the longest wait first, so this puts the member ahead of any backlog.
+    await db.sql`update member_records set assess_at = 'epoch' where member_id = ${memberId}`;
   }
   return report => report;
 }

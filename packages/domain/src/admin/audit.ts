@@ -10,6 +10,8 @@ export const AuditEntry = z.object({
   subjectId: Id.nullable(),
   /** Null once the subject's account has been deleted. */
   subjectName: z.string().nullable(),
+  /** The doctor or coach who was assigned, or who gives cover. */
+  assigneeName: z.string().nullable(),
   /** A method and route pattern, or the name of an administrator's action. */
   action: z.string(),
   allowed: z.boolean(),

@@ -3,17 +3,19 @@ import { TypedTimeZone } from '../consultations/zones.ts';
 import { typedNumber } from '../numbers/typed.ts';
 import { Clinic } from './clinic.ts';
 
-const TypedPhone = z.string().transform(typed => typed.trim() || null);
+const TypedPhone = z
+  .string()
+  .transform((typed): z.input<typeof Clinic>['phone'] => typed.trim() || null)
+  .pipe(Clinic.shape.phone);
 
 /** The clinic record as the administrator's form holds it. */
 export const TypedClinic = z
   .object({
-    name: z.string(),
+    // Each field is checked here too, so that one field's error does not hide another's.
+    ...Clinic.shape,
     timeZone: TypedTimeZone,
-    openDays: z.array(z.string().transform(Number)),
-    opensAt: z.string(),
-    closesAt: z.string(),
-    replyHours: typedNumber(),
+    openDays: z.array(z.string().transform(Number)).pipe(Clinic.shape.openDays),
+    replyHours: typedNumber().pipe(Clinic.shape.replyHours),
     phone: TypedPhone,
     supportPhone: TypedPhone,
     emergencyPhone: TypedPhone,

@@ -1,6 +1,7 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, size, space, themedStyles } from '../../theme/index.ts';
 import { LinkButton } from '../Button.tsx';
@@ -15,7 +16,7 @@ const dismiss = (): void => useOverlays.setState({ toast: undefined });
 export function Toast({ message }: { message: ToastMessage }): ReactNode {
   const { text, tone = 'success', action } = message;
   const styles = useStyles();
-  const { top } = useSafeAreaInsets();
+  const { bottom } = useSafeAreaInsets();
 
   useEffect(() => {
     const timer = setTimeout(
@@ -31,7 +32,7 @@ export function Toast({ message }: { message: ToastMessage }): ReactNode {
   };
 
   return (
-    <View style={[styles.place, { top: top + space.sm }]}>
+    <KeyboardStickyView style={[styles.container, { bottom: Math.max(bottom, space.md) }]}>
       <View style={[styles.toast, !action && styles.untouchable]}>
         <Banner
           text={text}
@@ -40,16 +41,17 @@ export function Toast({ message }: { message: ToastMessage }): ReactNode {
           action={action && <LinkButton text={action.text} onPress={act} />}
         />
       </View>
-    </View>
+    </KeyboardStickyView>
   );
 }
 
 const useStyles = themedStyles(colors => ({
-  // Clear of the header's corner buttons.
-  place: {
+  container: {
     position: 'absolute',
-    left: 64,
-    right: 64,
+    left: space.lg,
+    right: space.lg,
+    // Clear of the tab bar, or of a screen's main button.
+    marginBottom: size.tabBar + space.md,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },

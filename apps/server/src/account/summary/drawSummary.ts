@@ -3,18 +3,23 @@ import type { CareRecord } from '../careRecords.ts';
 import { drawTimeline } from './drawTimeline.ts';
 import { type KeyFigure, keyFigures, memberLine, treatmentNow } from './overview.ts';
 import { CONTENT_WIDTH, drawHeading, INK, inType, MARGIN, newPdf, type Pdf } from './paper.ts';
+import { toPrintableText } from './printableText.ts';
 import { detailSections, type Room, type Section } from './sections.ts';
 
 const TITLE = 'Treatment summary';
 const TILE = { height: 52, gap: 8, padding: 8 };
+const TABLE_HEADING_HEIGHT = 60;
+const TWO_LINE_ROW_HEIGHT = 27;
 const LABEL_AND_TEXT = [{ width: 105, textColor: INK.muted }, '*'];
 
 function drawTitle(pdf: Pdf, record: CareRecord, { name, phone }: Clinic): void {
   const source = [name, phone, formatDate(record.moment.today)].filter(Boolean).join(' · ');
   inType(pdf, 'heading').text(TITLE);
-  inType(pdf, 'caption').text(source).moveDown();
-  inType(pdf, 'title').text(record.profile.displayName);
-  inType(pdf, 'body').text(memberLine(record)).moveDown();
+  inType(pdf, 'caption').text(toPrintableText(source)).moveDown();
+  inType(pdf, 'title').text(toPrintableText(record.profile.displayName));
+  inType(pdf, 'body')
+    .text(toPrintableText(memberLine(record)))
+    .moveDown();
 }
 
 function drawFigures(pdf: Pdf, figures: KeyFigure[]): void {
@@ -31,8 +36,10 @@ function drawFigures(pdf: Pdf, figures: KeyFigure[]): void {
 }
 
 function drawSection(pdf: Pdf, { title, columns, rows, note }: Section): void {
-  drawHeading(pdf, title);
+  // A table starts on the next page if it would not fit, because its header row is not repeated.
+  drawHeading(pdf, title, columns && TABLE_HEADING_HEIGHT + rows.length * TWO_LINE_ROW_HEIGHT);
   if (rows.length > 0) {
+    const body = rows.map(cells => cells.map(toPrintableText));
     const head = columns && Object.keys(columns).map(text => ({ text, textColor: INK.muted }));
     inType(pdf, 'body').table({
       maxWidth: CONTENT_WIDTH,
@@ -43,7 +50,7 @@ function drawSection(pdf: Pdf, { title, columns, rows, note }: Section): void {
         padding: [3, 6, 3, 0],
         textColor: INK.text,
       },
-      data: head ? [head, ...rows] : rows,
+      data: head ? [head, ...body] : body,
     });
   }
   if (note) inType(pdf, 'caption').text(note, MARGIN, pdf.y + 3);
@@ -59,7 +66,7 @@ function drawFooters(pdf: Pdf, { profile }: CareRecord): void {
     pdf.page.margins.bottom = 0;
     inType(pdf, 'caption')
       .text(
-        `${profile.displayName}, born ${formatDate(profile.dob)} · Page ${page + 1} of ${count}`,
+        `${toPrintableText(profile.displayName)}, born ${formatDate(profile.dob)} · Page ${page + 1} of ${count}`,
         MARGIN,
         top,
       )

@@ -37,6 +37,7 @@ export function memberLine({ profile, moment }: CareRecord): string {
     `Born ${formatDate(profile.dob)} (${ageOn(moment.today, profile.dob)} years)`,
     SEX_NAMES[profile.sex],
     heightText(profile.heightCm, profile.units),
+    profile.email,
     profile.doctorName && `Under the care of ${profile.doctorName}`,
   ]
     .filter(Boolean)

@@ -43,7 +43,8 @@ export interface Section {
 }
 
 function shortened(text: string | null, most: number): string {
-  const characters = [...(text ?? '').replace(/\s*\n\s*/g, ' / ')];
+  const singleLine = (text ?? '').replace(/([.!?:])\s*\n\s*/g, '$1 ').replace(/\s*\n\s*/g, '; ');
+  const characters = [...singleLine];
   return characters.slice(0, most).join('') + (characters.length > most ? '… [shortened]' : '');
 }
 

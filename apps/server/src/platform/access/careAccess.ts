@@ -42,11 +42,12 @@ export class CareAccess {
     db: Database,
     actor: Actor,
     action: string,
-    ...subjectIds: (string | null)[]
+    subjectIds: (string | null)[],
+    assigneeId?: string,
   ): Promise<void> {
     await db.sql`
-      insert into audit_log (at, actor_id, subject_id, action, allowed)
-      select ${this.clock.now()}, ${actor.id}, unnest(${subjectIds}::uuid[]), ${action}, true`;
+      insert into audit_log (at, actor_id, subject_id, assignee_id, action, allowed)
+      select ${this.clock.now()}, ${actor.id}, unnest(${subjectIds}::uuid[]), ${assigneeId}, ${action}, true`;
   }
 
   teamsOf(db: Database, memberIds: string[]): Promise<CareTeam[]> {

@@ -14,10 +14,11 @@ import { useNavigator, useParams } from '../../../navigation/index.ts';
 import { useAuditEntries, useRefetchOnFocus } from '../hooks/useAdminData.ts';
 
 function AuditRow({ entry }: { entry: AuditEntry }): ReactNode {
+  const action = [describeAuditAction(entry.action), entry.assigneeName].filter(Boolean).join(': ');
   const subjectName = entry.subjectId && (entry.subjectName ?? 'No such account now');
   return (
     <ListRow
-      title={[describeAuditAction(entry.action), subjectName].filter(Boolean).join(' · ')}
+      title={[action, subjectName].filter(Boolean).join(' · ')}
       detail={`${entry.actorName} · ${dayAndTime(entry.at, useMoment())}`}
       end={!entry.allowed && <Tag text="Refused" tone="danger" />}
     />

@@ -4,14 +4,12 @@ import { useChatClient, useIsChatConnected } from '../hooks/useChatClient.ts';
 import { useOwnThreads } from '../hooks/useThreads.ts';
 
 function ThreadPrefetch({ thread }: { thread: Thread }): null {
-  const { history, outbox } = useChatClient().getConversation(thread.id);
+  const { history } = useChatClient().getConversation(thread.id);
   const isConnected = useIsChatConnected();
   const lastSeq = thread.lastMessage?.seq ?? 0;
   useEffect(() => {
-    if (!isConnected) return;
-    if (lastSeq > history.getLastSeq()) void history.catchUp();
-    void outbox.retryTransientFailures();
-  }, [history, outbox, isConnected, lastSeq]);
+    if (isConnected && lastSeq > history.getLastSeq()) void history.catchUp();
+  }, [history, isConnected, lastSeq]);
   return null;
 }
 

@@ -7,9 +7,7 @@ export function useConversation(threadId: string): Conversation {
   const conversation = useChatClient().getConversation(threadId);
   const isConnected = useIsChatConnected();
   useEffect(() => {
-    if (!isConnected) return;
-    void conversation.history.catchUp();
-    void conversation.outbox.retryTransientFailures();
+    if (isConnected) void conversation.history.catchUp();
   }, [conversation, isConnected]);
   return conversation;
 }

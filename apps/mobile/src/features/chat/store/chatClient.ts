@@ -49,6 +49,8 @@ export class ChatClient {
       storage: storage.outbox,
       onStored: message => history.receiveMessage(message),
     });
+    // A previous launch may have left messages unsent.
+    if (transport.isConnected()) void outbox.retryTransientFailures();
     return { history, outbox };
   }
 

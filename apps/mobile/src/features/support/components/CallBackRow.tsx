@@ -85,7 +85,9 @@ export function CallBackRow({
             {!!note && <Text variant="secondary">{`“${note}”`}</Text>}
             {!!lastCalledAt && (
               <Text variant="secondary" color="muted">
-                {`${countOf(Math.max(1, attempts), 'unanswered call')}, last ${dayAndTimeInSentence(lastCalledAt, moment)}`}
+                {/* Calls made before the window opens are not counted as attempts. */}
+                {`No answer ${dayAndTimeInSentence(lastCalledAt, moment)}`}
+                {attempts > 0 && ` · ${countOf(attempts, 'attempt')} used`}
               </Text>
             )}
           </Column>

@@ -3,8 +3,7 @@ import Inbox from 'lucide-react-native/icons/inbox';
 import type { ReactNode } from 'react';
 import {
   Avatar,
-  Button,
-  FailureBanner,
+  FormSheet,
   IconDisc,
   ListRow,
   Loaded,
@@ -29,12 +28,12 @@ export function NotesSheet({ thread, onClose }: ChatSheetProps): ReactNode {
     onClose();
   });
   return (
-    <Sheet
+    <FormSheet
       title="Notes"
       caption={thread.memberName}
       onClose={onClose}
-      isDirty={form.isDirty}
-      footer={<Button text="Save note" busy={form.isSubmitting} onPress={form.submit} />}
+      form={form}
+      action="Save note"
     >
       <TextField
         label="New note"
@@ -42,9 +41,8 @@ export function NotesSheet({ thread, onClose }: ChatSheetProps): ReactNode {
         multiline
         {...form.field('text')}
       />
-      <FailureBanner message={form.error} />
       <ChatBackground thread={thread} />
-    </Sheet>
+    </FormSheet>
   );
 }
 
@@ -55,12 +53,12 @@ export function PassToDoctorSheet({ thread, onClose }: ChatSheetProps): ReactNod
     onClose();
   });
   return (
-    <Sheet
+    <FormSheet
       title="Pass to the doctor"
       caption={thread.memberName}
       onClose={onClose}
-      isDirty={form.isDirty}
-      footer={<Button text={`Send to ${doctor}`} busy={form.isSubmitting} onPress={form.submit} />}
+      form={form}
+      action={`Send to ${doctor}`}
     >
       <TextField
         label="What is the member asking?"
@@ -68,12 +66,11 @@ export function PassToDoctorSheet({ thread, onClose }: ChatSheetProps): ReactNod
         multiline
         {...form.field('text')}
       />
-      <FailureBanner message={form.error} />
       <Text color="muted">
         The member is told that you passed it on. If it sounds urgent, ask them to open “Feeling
         unwell?” now.
       </Text>
-    </Sheet>
+    </FormSheet>
   );
 }
 

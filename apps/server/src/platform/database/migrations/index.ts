@@ -1,3 +1,4 @@
+import { assignmentAudit } from './assignmentAudit.ts';
 import { caseload } from './caseload.ts';
 import { challenges } from './challenges.ts';
 import { chat } from './chat.ts';
@@ -26,4 +27,5 @@ export const migrations = [
   nutrition,
   metrics,
   challenges,
+  assignmentAudit,
 ];
