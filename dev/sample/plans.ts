@@ -17,6 +17,16 @@ import {
   STRENGTH_TEXT,
   targetsAround,
 } from './plansWording.ts';
+
+const COACH_REVIEW_DAY = 30;
+const DOCTOR_REVIEW_DAYS_AGO = 2;
+
+export function listReviewDaysAgo(member: SampleMember, { members }: Cast): number[] {
+  return [
+    member.joinedDaysAgo - COACH_REVIEW_DAY,
+    ...(member === members[0] ? [DOCTOR_REVIEW_DAYS_AGO] : []),
+  ];
+}
 import type { Story } from './story.ts';
 
 const startingPlan = (kcal: number): PlanContent => ({
@@ -71,16 +81,16 @@ function plansOf(story: Story, { doctor, coach, members }: Cast, member: SampleM
       strengthPlan(kcal - 100),
       'Your appetite has settled, so we can add some strength work.',
     );
-    review(joined - 30, coach, COACH_REVIEW);
+    review(joined - COACH_REVIEW_DAY, coach, COACH_REVIEW);
     publish(
-      joined - 30,
+      joined - COACH_REVIEW_DAY,
       { kind: 'diet', meals: GENTLE_MEALS },
       'Plainer choices for the days after a dose.',
     );
   }
 
   if (member === members[0]) {
-    review(2, doctor, DOCTOR_REVIEW);
+    review(DOCTOR_REVIEW_DAYS_AGO, doctor, DOCTOR_REVIEW);
     publish(
       1,
       strengthPlan(kcal - 100, 0.25, 8000),

@@ -8,17 +8,22 @@ import {
   type Moment,
   type PlainDate,
   plusDays,
+  toInstant,
 } from '@stepwell/domain';
 import type { ClinicDriver, Person } from '../../test/support/clinicDriver.ts';
 
 /** The sample clinic's past. Its events are played in order through the real API, with the clock set back. */
 export class Story {
   private readonly events: { at: Instant; happen: () => Promise<unknown> }[] = [];
+  /** From the real time to `moment`. Tests set the clock to a fixed date. */
+  private readonly clockOffsetMs: number;
 
   constructor(
     readonly clinic: ClinicDriver,
     readonly moment: Moment,
-  ) {}
+  ) {
+    this.clockOffsetMs = Date.parse(moment.now) - Date.now();
+  }
 
   /** A negative number lies ahead. */
   date(daysAgo: number): PlainDate {
@@ -47,10 +52,11 @@ export class Story {
 
   async play(): Promise<void> {
     const { now } = this.moment;
+    const getPresent = (): Instant => toInstant(Date.now() + this.clockOffsetMs);
     for (const { at, happen } of this.events.sort((a, b) => a.at.localeCompare(b.at))) {
-      this.clinic.clock.set(at < now ? at : new Date().toISOString());
+      this.clinic.clock.set(at < now ? at : getPresent());
       await happen();
     }
-    this.clinic.clock.set(new Date().toISOString());
+    this.clinic.clock.set(getPresent());
   }
 }

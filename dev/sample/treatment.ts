@@ -3,6 +3,7 @@ import {
   type Dose,
   type LogInput,
   MINUTE_MS,
+  type PlainDate,
   plusDays,
   plusMs,
   prescribingRoutes,
@@ -12,6 +13,7 @@ import {
 } from '@stepwell/domain';
 import { noise } from './noise.ts';
 import type { Cast, SampleMember } from './people.ts';
+import { listReviewDaysAgo } from './plans.ts';
 import type { Story } from './story.ts';
 
 type Saved<T extends 'dose' | 'symptom'> = LogInput<T> & { id: string };
@@ -54,17 +56,22 @@ function checkInAfter(member: SampleMember, dose: Dose, dosesOnStep: number): Sa
   return [{ ...day, symptom, severity: luck < 0.25 && dosesOnStep === 1 ? 'moderate' : 'mild' }];
 }
 
-async function logHistory(story: Story, member: SampleMember, { doctor }: Cast): Promise<void> {
-  const params = { id: member.id };
-  const until = story.date(SILENT_DAYS[member.displayName] ?? 0);
-  const doses = (await member.api(treatmentRoutes.doses, { params })).items.filter(
-    ({ dueDate }) => dueDate < until,
-  );
+/** Answers, and returns, the doses that were due before `until`. */
+async function logDoses(story: Story, member: SampleMember, until: PlainDate): Promise<Dose[]> {
+  const { items } = await member.api(treatmentRoutes.doses, { params: { id: member.id } });
+  const doses = items.filter(({ dueDate }) => dueDate < until);
   await story.log(
     member,
     'dose',
     doses.map((dose, index) => answerTo(member, dose, index)),
   );
+  return doses;
+}
+
+async function logHistory(story: Story, member: SampleMember, { doctor }: Cast): Promise<void> {
+  const params = { id: member.id };
+  const until = story.date(SILENT_DAYS[member.displayName] ?? 0);
+  const doses = await logDoses(story, member, until);
 
   const checkIns = doses
     .flatMap((dose, index) =>
@@ -101,9 +108,11 @@ export function treatment(story: Story, cast: Cast): void {
       member.log('reminder', 'dose-time', { kind: 'dose', time, enabled: true }),
     );
     // All at the member's last sync, which keeps the first start short.
-    story.at((SILENT_DAYS[member.displayName] ?? 0) + 1, '21:00', () =>
-      logHistory(story, member, cast),
-    );
+    const lastSyncDaysAgo = (SILENT_DAYS[member.displayName] ?? 0) + 1;
+    story.at(lastSyncDaysAgo, '21:00', () => logHistory(story, member, cast));
+    // A review keeps the count of doses taken as it stood, so those go in before it.
+    for (const daysAgo of listReviewDaysAgo(member, cast).filter(days => days >= lastSyncDaysAgo))
+      story.at(daysAgo, '07:00', () => logDoses(story, member, story.date(daysAgo)));
   });
 
   story.at(30, '07:40', () =>

@@ -106,3 +106,14 @@ it('leaves nothing in the browser but pending records once its tab is closed', a
   ]);
   expect(kept.map(value => JSON.parse(value).weightKg)).toEqual([99.4]);
 });
+
+it('comes back online by itself after one request fails while the socket stays up', async () => {
+  const app = await clinic.open(clinic.doctor);
+  await app.page.waitForLoadState('networkidle');
+  await app.page.route('**/challenges', route => route.abort());
+  await app.tab('Account').click();
+  await app.row('Challenges').click();
+  await expect(app.text('What you see may be out of date.')).toBeVisible();
+
+  await expect(app.text('What you see may be out of date.')).toBeHidden();
+});

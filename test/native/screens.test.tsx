@@ -1,38 +1,8 @@
 import { afterEach, describe, expect, it, jest } from '@jest/globals';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { features } from '../../apps/mobile/src/app/features.ts';
-import { fillPathParameters, listScreenPaths } from '../support/screenPaths.js';
+import { fillPathParameters, listScreenPaths, SHEET_BUTTONS } from '../support/screenPaths.js';
 import { createNativeApp, findBareStrings } from './nativeApp.tsx';
-
-/** For each role, a screen's path and the name of a button on it that opens a sheet. */
-const SHEET_BUTTONS = {
-  member: [
-    ['weight', 'Log weight'],
-    ['treatment', /^Log dose/],
-    ['treatment', /^Check in/],
-    ['treatment', 'Dose reminder'],
-    ['food/add/:slot', /Create food/],
-    ['chat/:kind', /^Link a plan/],
-  ],
-  doctor: [
-    ['schedule', 'Offer slots'],
-    ['schedule', /^Confirm/],
-    ['schedule', /^Decline/],
-    ['members/:memberId/?tab=prescription', /^Hold/],
-    ['members/:memberId/plans/:kind/draft', /Templates/],
-    ['members/:memberId/messages', 'Saved replies'],
-  ],
-  coach: [['challenges', /^New challenge/]],
-  support: [
-    ['queue/:memberId', /^Notes/],
-    ['queue/:memberId', 'Pass to the doctor'],
-  ],
-  admin: [
-    ['staff', 'Add staff'],
-    ['staff/:staffId', /Arrange cover/],
-    ['staff/:staffId', 'Deactivate account'],
-  ],
-};
 
 const ROLES = Object.keys(SHEET_BUTTONS);
 const apps = Object.fromEntries(ROLES.map(role => [role, createNativeApp()]));

@@ -225,6 +225,16 @@ describe('the audit log', () => {
     ]);
   });
 
+  it('names the doctor who was assigned', async () => {
+    const { member } = await aPractice(clinic);
+    await admin.api(adminRoutes.reassign, {
+      body: { memberIds: [member.id], toId: clinic.doctor.id },
+    });
+    expect((await listEntries({ subjectId: member.id })).items).toMatchObject([
+      { action: 'Assigned a doctor', assigneeName: clinic.doctor.displayName },
+    ]);
+  });
+
   it('pages without repeating or skipping an entry', async () => {
     const { doctor, member } = await aPractice(clinic);
     for (let count = 0; count < 52; count++) await getRecordStatus(doctor, member);

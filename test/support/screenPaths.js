@@ -1,3 +1,4 @@
+const UNKNOWN_ID = '00000000-0000-4000-8000-000000000000';
 const METRIC_TABS = ['measurement', 'water', 'sleep', 'activity'];
 
 /** The path pattern of every tab and screen that `role` can open, and of the tabs inside them. */
@@ -17,7 +18,7 @@ export function listScreenPaths(features, role) {
 /** Replaces the parameters in `path` with values from a member's record. `getJson` calls as that member. */
 export async function fillPathParameters(path, getJson) {
   const { userId, assignedDoctorId } = await getJson('/profile');
-  const getFirstId = async url => (await getJson(url)).items[0].id;
+  const getFirstId = async url => (await getJson(url)).items[0]?.id ?? UNKNOWN_ID;
   const getters = {
     ':memberId': () => userId,
     ':staffId': () => assignedDoctorId,
@@ -32,3 +33,33 @@ export async function fillPathParameters(path, getJson) {
     .map(segment => (segment.startsWith(':') ? getters[segment]() : segment));
   return (await Promise.all(segments)).join('/');
 }
+
+/** For each role, a screen's path and the name of a button on it that opens a sheet. */
+export const SHEET_BUTTONS = {
+  member: [
+    ['weight', 'Log weight'],
+    ['treatment', /^Log dose/],
+    ['treatment', /^Check in/],
+    ['treatment', 'Dose reminder'],
+    ['food/add/:slot', /Create food/],
+    ['chat/:kind', /^Link a plan/],
+  ],
+  doctor: [
+    ['schedule', 'Offer slots'],
+    ['schedule', /^Confirm/],
+    ['schedule', /^Decline/],
+    ['members/:memberId/?tab=prescription', /^Hold/],
+    ['members/:memberId/plans/:kind/draft', /Templates/],
+    ['members/:memberId/messages', 'Saved replies'],
+  ],
+  coach: [['challenges', /^New challenge/]],
+  support: [
+    ['queue/:memberId', /^Notes/],
+    ['queue/:memberId', 'Pass to the doctor'],
+  ],
+  admin: [
+    ['staff', 'Add staff'],
+    ['staff/:staffId', /Arrange cover/],
+    ['staff/:staffId', 'Deactivate account'],
+  ],
+};

@@ -101,7 +101,7 @@ export function LinkButton({
 }: Pick<ButtonProps, 'text' | 'label' | 'onPress'>): ReactNode {
   return (
     <Touchable label={label} onPress={() => onPress()} style={styles.link}>
-      <Text variant="label" weight="semibold" color="accent">
+      <Text variant="label" weight="semibold" color="accent" style={styles.linkText}>
         {text}
       </Text>
     </Touchable>
@@ -124,4 +124,5 @@ const styles = StyleSheet.create({
   grow: { flexGrow: 1, flexShrink: 1 },
   round: { ...centred, borderRadius: radius.round },
   link: centred,
+  linkText: { maxWidth: '100%' },
 });

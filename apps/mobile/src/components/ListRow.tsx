@@ -1,9 +1,9 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { space, themedStyles } from '../theme/index.ts';
+import { space, themedStyles, useIsTextLarge } from '../theme/index.ts';
 import { Icon } from './Icon.tsx';
-import { Column } from './Layout.tsx';
+import { Column, Row } from './Layout.tsx';
 import { Text } from './Text.tsx';
 import { Touchable } from './Touchable.tsx';
 
@@ -29,6 +29,7 @@ export function ListRow({
   onPress,
 }: ListRowProps): ReactNode {
   const styles = useStyles();
+  const isEndBelow = useIsTextLarge();
   const content = (
     <>
       {start}
@@ -40,8 +41,9 @@ export function ListRow({
           </Text>
         )}
         {children}
+        {isEndBelow && !!end && <Row>{end}</Row>}
       </Column>
-      {end}
+      {!isEndBelow && end}
     </>
   );
   return (

@@ -28,5 +28,5 @@ export function Section({ title, action, children }: SectionProps): ReactNode {
 const styles = StyleSheet.create({
   heading: { marginTop: space.sm, paddingHorizontal: space.xs, zIndex: 1 },
   // The action keeps its full touch height without pushing the heading apart.
-  action: { marginVertical: -space.md },
+  action: { maxWidth: '60%', marginVertical: -space.md },
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { radius, space, type Tone, useColors } from '../theme/index.ts';
+import { MAX_FONT_SCALE, radius, space, type Tone, useColors } from '../theme/index.ts';
 import { type Glyph, Icon } from './Icon.tsx';
 import { Row } from './Layout.tsx';
 import { Text } from './Text.tsx';
@@ -46,7 +46,12 @@ export function CountBadge({ count }: { count: number }): ReactNode {
         paddingHorizontal: space.xs,
       }}
     >
-      <Text variant="tiny" weight="bold" color="onButton" maxFontSizeMultiplier={1.3}>
+      <Text
+        variant="tiny"
+        weight="bold"
+        color="onButton"
+        maxFontSizeMultiplier={MAX_FONT_SCALE.large}
+      >
         {count > 99 ? '99+' : count}
       </Text>
     </Row>

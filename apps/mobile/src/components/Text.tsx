@@ -4,7 +4,7 @@ import {
   type TextProps as NativeTextProps,
   type TextStyle,
 } from 'react-native';
-import { type ColorName, font, typeScale, useColors } from '../theme/index.ts';
+import { type ColorName, font, MAX_FONT_SCALE, typeScale, useColors } from '../theme/index.ts';
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof typeScale;
@@ -27,7 +27,7 @@ export function Text({
   const colors = useColors();
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE.body}
       style={[
         typeScale[variant],
         { color: colors[color], textAlign: align, flexShrink: 1, minWidth: 0 },

@@ -1,7 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { type ColorName, space } from '../theme/index.ts';
+import { type ColorName, space, useFontScale } from '../theme/index.ts';
 import { IconButton } from './Button.tsx';
 import { Card } from './Card.tsx';
 import { type Glyph, IconDisc } from './Icon.tsx';
@@ -34,8 +34,9 @@ export function Tile({
   children,
 }: TileProps): ReactNode {
   const narrow = small && !invitation;
+  const flexBasis = (narrow ? 100 : 156) * useFontScale();
   return (
-    <View style={{ flexGrow: 1, flexBasis: narrow ? 100 : 156 }}>
+    <View style={{ flexGrow: 1, flexShrink: 1, flexBasis }}>
       <Card onPress={onPress} gap="xs" style={[styles.card, narrow && styles.narrow]}>
         <Row gap={narrow ? 'xs' : 'sm'} style={styles.heading}>
           <IconDisc icon={icon} color={color} size={narrow ? 28 : 32} />

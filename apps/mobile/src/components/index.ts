@@ -26,6 +26,7 @@ export * from './LatestRows.tsx';
 export * from './Layout.tsx';
 export * from './ListRow.tsx';
 export * from './Logo.tsx';
+export * from './OnlineButton.tsx';
 export * from './PersonRow.tsx';
 export * from './ProgressBar.tsx';
 export * from './screen/FormSheet.tsx';

@@ -70,6 +70,14 @@ export class Connection {
     this.pause();
   }
 
+  /** With the socket up, no reconnect would set `online` again, so a failure schedules a probe. */
+  recordRequestResult(isAnswered: boolean): void {
+    this.state.setState({ online: isAnswered });
+    if (isAnswered || !this.socket.connected) return;
+    clearTimeout(this.retry);
+    this.retry = setTimeout(this.listeners.probe, RETRY_MS);
+  }
+
   private resume(): void {
     this.socket.connect();
     this.listeners.catchUp();

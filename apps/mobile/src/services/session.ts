@@ -87,10 +87,10 @@ export class Session {
   private watched(transport: Transport, onRefused: SessionParts['onRefused']): Transport {
     return async request => {
       const response = await transport(request).catch((error: unknown) => {
-        this.connection.state.setState({ online: false });
+        this.connection.recordRequestResult(false);
         throw error;
       });
-      this.connection.state.setState({ online: true });
+      this.connection.recordRequestResult(true);
       const code = (response.json as ProblemDocument | undefined)?.code;
       if (response.status === 401 && code) onRefused(code);
       return response;

@@ -16,6 +16,9 @@ export const size = {
   wideWindow: 1000,
 };
 
+/** How far the system's text size may enlarge text. `large` is for text that starts large or never scrolls away. */
+export const MAX_FONT_SCALE = { body: 2, large: 1.3 };
+
 export const font = {
   regular: 'Inter-Regular',
   medium: 'Inter-Medium',

@@ -1,10 +1,20 @@
 import { createContext, useContext } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { type Colors, palettes } from './colors.ts';
-import { size } from './metrics.ts';
+import { MAX_FONT_SCALE, size } from './metrics.ts';
 
-/** Provided once at the root, so that each text and icon needs no appearance listener of its own. */
 export const SchemeContext = createContext<keyof typeof palettes>('light');
+
+export const FontScaleContext = createContext(1);
+
+/** Multiply a width that has to hold text by it. */
+export function useFontScale(): number {
+  return useContext(FontScaleContext);
+}
+
+export function useIsTextLarge(): boolean {
+  return useFontScale() > MAX_FONT_SCALE.large;
+}
 
 export function useScheme(): keyof typeof palettes {
   return useContext(SchemeContext);

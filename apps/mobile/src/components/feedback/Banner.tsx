@@ -1,6 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
-import { radius, space, type Tone, useColors } from '../../theme/index.ts';
+import { radius, space, type Tone, useColors, useIsTextLarge } from '../../theme/index.ts';
 import { type Glyph, Icon } from '../Icon.tsx';
 import { Row } from '../Layout.tsx';
 import { Text } from '../Text.tsx';
@@ -22,13 +22,19 @@ export function Banner({
   action,
 }: BannerProps): ReactNode {
   const backgroundColor = useColors()[`${tone}Tint`];
+  const isStacked = useIsTextLarge();
   return (
     <Row
+      wrap={isStacked}
       role={tone === 'danger' ? 'alert' : 'status'}
       style={{ backgroundColor, borderRadius: radius.input, paddingHorizontal: space.md }}
     >
       <Icon icon={icon} color={tone} size={18} />
-      <Text variant="secondary" color={tone} grow style={{ paddingVertical: space.md }}>
+      <Text
+        variant="secondary"
+        color={tone}
+        style={{ flexGrow: 1, flexBasis: isStacked ? '80%' : 0, paddingVertical: space.md }}
+      >
         {!!title && <Text variant="secondary" weight="semibold" color={tone}>{`${title} `}</Text>}
         {text}
       </Text>

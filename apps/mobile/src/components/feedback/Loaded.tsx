@@ -1,4 +1,5 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import SearchX from 'lucide-react-native/icons/search-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -27,6 +28,14 @@ export function LoadFailure({
   error: unknown;
   onRetry: () => unknown;
 }): ReactNode {
+  if (isNotFound(error))
+    return (
+      <EmptyState
+        icon={SearchX}
+        title="This is not here"
+        text="It may have been removed, or you may no longer have access to it."
+      />
+    );
   return (
     <EmptyState
       icon={isUnreachable(error) ? WifiOff : CircleAlert}

@@ -3,7 +3,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { font, space, typeScale } from '../../theme/index.ts';
+import { font, MAX_FONT_SCALE, space, typeScale } from '../../theme/index.ts';
 import { IconButton } from '../Button.tsx';
 import { Text } from '../Text.tsx';
 import { TextField, type TextFieldProps } from './TextField.tsx';
@@ -35,11 +35,16 @@ export function NumberField({ unit, step, ...field }: NumberFieldProps): ReactNo
     <TextField
       inputMode="decimal"
       selectTextOnFocus
+      maxFontSizeMultiplier={MAX_FONT_SCALE.large}
       style={[styles.number, !!step && styles.centred]}
       start={!!step && stepButton(-step)}
       end={
         <>
-          <Text color="muted" style={step ? styles.unitBeside : styles.unit}>
+          <Text
+            color="muted"
+            maxFontSizeMultiplier={MAX_FONT_SCALE.large}
+            style={step ? styles.unitBeside : styles.unit}
+          >
             {unit}
           </Text>
           {!!step && stepButton(step)}

@@ -1,6 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { type ReactNode, useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { type ReactNode, useRef, useState } from 'react';
+import { type LayoutChangeEvent, ScrollView, useWindowDimensions, View } from 'react-native';
 import { radius, space, themedStyles } from '../../theme/index.ts';
 import { Icon } from '../Icon.tsx';
 import { Text } from '../Text.tsx';
@@ -25,10 +25,20 @@ export function Segments<Value extends string>({
   const [viewWidth, setViewWidth] = useState(Infinity);
   const [contentWidth, setContentWidth] = useState(0);
   const [scrollX, setScrollX] = useState(0);
+  const scrollRef = useRef<ScrollView>(null);
+  const windowWidth = useWindowDimensions().width;
   const hasMore = scrollX + viewWidth < contentWidth - space.sm;
+  // A link can open a screen on a segment that lies past the edge.
+  const revealSegment = ({ nativeEvent: { layout } }: LayoutChangeEvent): void =>
+    scrollRef.current?.scrollTo({
+      x: Math.max(0, layout.x + (layout.width - windowWidth) / 2),
+      animated: false,
+    });
+
   return (
     <View style={styles.track}>
       <ScrollView
+        ref={scrollRef}
         horizontal
         onLayout={({ nativeEvent }) => setViewWidth(nativeEvent.layout.width)}
         onContentSizeChange={width => setContentWidth(width)}
@@ -46,6 +56,7 @@ export function Segments<Value extends string>({
               role="tab"
               aria-selected={option === value}
               onPress={() => onChange(option)}
+              onLayout={option === value ? revealSegment : undefined}
               style={styles.grow}
             >
               <View style={[styles.segment, option === value && styles.thumb]}>

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import type { Bound } from '../../hooks/index.ts';
-import { space, themedStyles, typeScale, useColors } from '../../theme/index.ts';
+import { MAX_FONT_SCALE, space, themedStyles, typeScale, useColors } from '../../theme/index.ts';
 import { type Glyph, Icon } from '../Icon.tsx';
 import { Field, type FieldProps, InputBox } from './Field.tsx';
 
@@ -38,6 +38,7 @@ export function TextField({
         <TextInput
           aria-label={label}
           aria-invalid={!!error}
+          maxFontSizeMultiplier={MAX_FONT_SCALE.body}
           placeholderTextColor={colors.muted}
           {...input}
           onChangeText={onChange}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { type SchemaForm, useOnline } from '../../hooks/index.ts';
-import { Button } from '../Button.tsx';
+import type { SchemaForm } from '../../hooks/index.ts';
 import { FailureBanner } from '../feedback/Banner.tsx';
+import { OnlineButton } from '../OnlineButton.tsx';
 import { Sheet } from './Sheet.tsx';
 
 interface FormSheetProps {
@@ -17,7 +17,6 @@ interface FormSheetProps {
 
 /** A sheet around a form that needs the server. Its submit button is disabled offline. */
 export function FormSheet({ form, action, danger, ...sheet }: FormSheetProps): ReactNode {
-  const isOnline = useOnline();
   return (
     <Sheet
       {...sheet}
@@ -25,10 +24,10 @@ export function FormSheet({ form, action, danger, ...sheet }: FormSheetProps): R
       footer={
         <>
           <FailureBanner message={form.error} />
-          <Button
-            text={isOnline ? action : 'You’re offline'}
+          <OnlineButton
+            text={action}
             look={danger ? 'danger' : 'filled'}
-            disabled={!isOnline}
+
             busy={form.isSubmitting}
             onPress={form.submit}
           />

@@ -1,9 +1,11 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
-import { size, space } from '../../theme/index.ts';
+import { MAX_FONT_SCALE, size, space } from '../../theme/index.ts';
 import { IconButton } from '../Button.tsx';
 import { Column, Row } from '../Layout.tsx';
 import { Text } from '../Text.tsx';
+
+const HEADER_TEXT = { numberOfLines: 2, maxFontSizeMultiplier: MAX_FONT_SCALE.large };
 
 export interface HeaderProps {
   title: string;
@@ -23,11 +25,11 @@ export function ScreenHeader({ title, caption, actions, onBack }: HeaderProps): 
       <Row>
         <Column grow style={{ paddingLeft: space.xs }}>
           {!!caption && (
-            <Text variant="overline" color="muted" numberOfLines={2}>
+            <Text variant="overline" color="muted" {...HEADER_TEXT}>
               {caption}
             </Text>
           )}
-          <Text variant="title" role="heading" numberOfLines={2} maxFontSizeMultiplier={1.3}>
+          <Text variant="title" role="heading" {...HEADER_TEXT}>
             {title}
           </Text>
         </Column>
@@ -39,11 +41,11 @@ export function ScreenHeader({ title, caption, actions, onBack }: HeaderProps): 
     <Row>
       <BackButton onPress={onBack} />
       <Column grow>
-        <Text variant="heading" role="heading" align="center" numberOfLines={2}>
+        <Text variant="heading" role="heading" align="center" {...HEADER_TEXT}>
           {title}
         </Text>
         {!!caption && (
-          <Text variant="caption" color="muted" align="center" numberOfLines={2}>
+          <Text variant="caption" color="muted" align="center" {...HEADER_TEXT}>
             {caption}
           </Text>
         )}

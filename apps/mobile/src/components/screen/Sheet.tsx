@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { radius, size, space, themedStyles, useIsWide } from '../../theme/index.ts';
+import { MAX_FONT_SCALE, radius, size, space, themedStyles, useIsWide } from '../../theme/index.ts';
 import { IconButton } from '../Button.tsx';
 import { Overlays } from '../feedback/Overlays.tsx';
 import { confirmDiscard } from '../feedback/overlayStore.ts';
@@ -66,11 +66,15 @@ export function Sheet({
           {!isWide && <View style={styles.handle} />}
           <Row style={styles.part}>
             <Column grow>
-              <Text variant="subtitle" role="heading">
+              <Text variant="subtitle" role="heading" maxFontSizeMultiplier={MAX_FONT_SCALE.large}>
                 {title}
               </Text>
               {!!caption && (
-                <Text variant="secondary" color="muted">
+                <Text
+                  variant="secondary"
+                  color="muted"
+                  maxFontSizeMultiplier={MAX_FONT_SCALE.large}
+                >
                   {caption}
                 </Text>
               )}

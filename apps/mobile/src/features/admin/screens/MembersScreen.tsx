@@ -85,7 +85,7 @@ export function MembersScreen(): ReactNode {
                 onPress={() => navigator.setParams({ filter: undefined })}
               />
               <Chip
-                text={`Unassigned · ${unassignedCount}`}
+                text={members.data ? `Unassigned · ${unassignedCount}` : 'Unassigned'}
                 selected={filter === 'unassigned'}
                 onPress={() => navigator.setParams({ filter: 'unassigned' })}
               />

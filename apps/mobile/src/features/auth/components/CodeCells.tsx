@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { Field, Row, Text } from '../../../components/index.ts';
 import type { Bound } from '../../../hooks/index.ts';
-import { radius, themedStyles } from '../../../theme/index.ts';
+import { MAX_FONT_SCALE, radius, themedStyles } from '../../../theme/index.ts';
 
 const LABEL = 'Sign-in code';
 
@@ -16,7 +16,7 @@ export function CodeCells({ value, onChange, error }: Bound<string>): ReactNode 
         <Row aria-hidden>
           {Array.from({ length: CODE_LENGTH }, (_, index) => (
             <View key={index} style={[styles.cell, index === value.length && styles.current]}>
-              <Text variant="title" maxFontSizeMultiplier={1.3}>
+              <Text variant="title" maxFontSizeMultiplier={MAX_FONT_SCALE.large}>
                 {value[index]}
               </Text>
             </View>

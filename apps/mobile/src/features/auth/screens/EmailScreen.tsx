@@ -14,6 +14,7 @@ import {
   TextField,
 } from '../../../components/index.ts';
 import { useSchemaForm } from '../../../hooks/index.ts';
+import { MAX_FONT_SCALE } from '../../../theme/index.ts';
 import { WelcomeArt } from '../components/WelcomeArt.tsx';
 import { useAuth } from '../hooks/useAuth.ts';
 
@@ -42,10 +43,12 @@ export function EmailScreen({
       <Column gap="lg" style={{ flexGrow: 1 }}>
         <Row gap="md">
           <Logo size={52} />
-          <Text variant="title">Stepwell</Text>
+          <Text variant="title" maxFontSizeMultiplier={MAX_FONT_SCALE.large}>
+            Stepwell
+          </Text>
         </Row>
         <Column gap="sm">
-          <Text variant="display" role="heading" maxFontSizeMultiplier={1.3}>
+          <Text variant="display" role="heading" maxFontSizeMultiplier={MAX_FONT_SCALE.large}>
             {'Weight care,\none step at a time.'}
           </Text>
           <Text variant="body" color="muted">

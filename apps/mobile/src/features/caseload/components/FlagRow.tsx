@@ -27,7 +27,7 @@ export function FlagRow({
         <Text variant="secondary" color="muted">
           {dayAndTime(flag.raisedAt, moment)}
         </Text>
-        <Row gap="md" style={{ marginVertical: -space.md }}>
+        <Row wrap gap="md" style={{ flexShrink: 1, marginVertical: -space.md }}>
           {openSubject && (
             <LinkButton text="Open" label={`Open: ${flag.text}`} onPress={openSubject} />
           )}

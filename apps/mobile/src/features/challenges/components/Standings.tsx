@@ -88,7 +88,7 @@ export function Standings({ challenge }: { challenge: ChallengeWithLeaders }): R
                   color={standing.isYou ? 'accent' : 'muted'}
                   style={styles.rank}
                 >
-                  {standing.rank}
+                  {standing.progress > 0 ? standing.rank : '–'}
                 </Text>
                 <Avatar
                   name={standing.displayName}

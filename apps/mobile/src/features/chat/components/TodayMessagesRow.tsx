@@ -9,12 +9,14 @@ import { answererName } from '../words.ts';
 export function TodayMessagesRow(): ReactNode {
   const navigator = useNavigator();
   const count = useUnreadCount();
-  const withNews = useOwnThreads().data?.items.filter(({ unread }) => unread > 0) ?? [];
+  const threads = useOwnThreads().data?.items;
+  const idleTitle = threads ? 'No unread messages' : 'Messages';
+  const withNews = threads?.filter(({ unread }) => unread > 0) ?? [];
   const [first, second] = withNews;
   return (
     <ListRow
       start={<IconDisc icon={MessageCircle} />}
-      title={count > 0 ? countOf(count, 'unread message') : 'No unread messages'}
+      title={count > 0 ? countOf(count, 'unread message') : idleTitle}
       detail={first ? `From ${withNews.map(answererName).join(', ')}` : 'Write to your care team'}
       onPress={() =>
         first && !second

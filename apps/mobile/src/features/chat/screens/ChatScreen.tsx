@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { IconButton, LinkButton, Row, Text } from '../../../components/index.ts';
 import { useClinic, useMoment } from '../../../hooks/index.ts';
 import { useNavigator, useParams } from '../../../navigation/index.ts';
-import { space } from '../../../theme/index.ts';
+import { MAX_FONT_SCALE, space } from '../../../theme/index.ts';
 import { AnswererAvatar } from '../components/AnswererAvatar.tsx';
 import { ConversationHeader } from '../components/conversation/ConversationHeader.tsx';
 import { ConversationView } from '../components/conversation/ConversationView.tsx';
@@ -34,7 +34,7 @@ function MemberChatHeader({ thread }: { thread: Thread }): ReactNode {
         }
       />
       <Row style={{ marginVertical: -space.md, paddingHorizontal: space.xs }}>
-        <Text variant="caption" color="muted" grow maxFontSizeMultiplier={1.3}>
+        <Text variant="caption" color="muted" grow maxFontSizeMultiplier={MAX_FONT_SCALE.large}>
           {clinic ? openingHoursText(clinic, moment) : ''}
         </Text>
         <LinkButton text="Feeling unwell?" onPress={() => navigator.navigate('FeelingUnwell')} />

@@ -33,7 +33,7 @@ export function AnswerButtons({
   open: OpenAnswer;
 }): ReactNode {
   return (
-    <Row>
+    <Row wrap>
       <Button
         text="Confirm"
         label={`Confirm ${visit.memberName}`}

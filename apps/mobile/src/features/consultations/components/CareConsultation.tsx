@@ -7,6 +7,7 @@ import {
   Card,
   LinkButton,
   Loaded,
+  OnlineButton,
   Row,
   Section,
   Text,
@@ -17,7 +18,7 @@ import { useNavigator } from '../../../navigation/index.ts';
 import { useOwnConsultations } from '../hooks/useConsultations.ts';
 import { useVisitWords } from '../hooks/useVisitWords.ts';
 import { CancellationNotice } from './CancellationNotice.tsx';
-import { BookingButton, JoinButton } from './VisitButtons.tsx';
+import { JoinButton } from './VisitButtons.tsx';
 import { VisitHeading } from './VisitHeading.tsx';
 
 export function CareConsultation(): ReactNode {
@@ -48,12 +49,7 @@ export function CareConsultation(): ReactNode {
                     ? 'Your doctor has offered you a time.'
                     : 'Nothing is booked. Meet your doctor by video or phone.'}
                 </Text>
-                <BookingButton
-                  text="Book a consultation"
-                  icon={CalendarPlus}
-                  small
-                  onPress={book}
-                />
+                <OnlineButton text="Book a consultation" icon={CalendarPlus} small onPress={book} />
               </Card>
             );
           }
@@ -79,7 +75,7 @@ export function CareConsultation(): ReactNode {
                 ))}
               <Row wrap>
                 {!!visit.link && <JoinButton link={visit.link} small grow />}
-                <BookingButton text="Book another" look="grey" small grow onPress={book} />
+                <OnlineButton text="Book another" look="grey" small grow onPress={book} />
               </Row>
             </Card>
           );

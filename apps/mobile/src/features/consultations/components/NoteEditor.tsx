@@ -6,6 +6,7 @@ import {
   Column,
   confirm,
   FailureBanner,
+  OnlineButton,
   TextField,
   toast,
 } from '../../../components/index.ts';
@@ -14,7 +15,6 @@ import { DraftBar } from '../../drafts/components/DraftBar.tsx';
 import type { Draft } from '../../drafts/hooks/useDraft.ts';
 import { useDraftForm } from '../../drafts/hooks/useDraftForm.ts';
 import { useVisitMove } from '../hooks/useVisitMove.ts';
-import { BookingButton } from './VisitButtons.tsx';
 
 const OUTCOMES = { attended: 'Attended', not_attended: 'Not attended' };
 const ACTIONS = { attended: 'Sign and mark done', not_attended: 'Sign as not attended' };
@@ -60,7 +60,7 @@ export function NoteEditor({ visit, draft }: { visit: Consultation; draft: Draft
         <DraftBar draft={draft} />
         <FailureBanner message={form.error} />
       </Column>
-      <BookingButton
+      <OnlineButton
         text={canSign ? ACTIONS[form.values.outcome] : 'Sign once the visit has started'}
         icon={Signature}
         disabled={!canSign}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { type Glyph, Icon, Text, Touchable } from '../../../components/index.ts';
-import { radius, space, themedStyles } from '../../../theme/index.ts';
+import { radius, space, themedStyles, useIsTextLarge } from '../../../theme/index.ts';
 
 interface OptionGridProps<Value> {
   label: string;
@@ -14,13 +14,14 @@ interface OptionGridProps<Value> {
 /** A choice of one among equal tiles. */
 export function OptionGrid<Value extends string>(grid: OptionGridProps<Value>): ReactNode {
   const styles = useStyles();
+  const columnCount = useIsTextLarge() ? Math.max(1, grid.columns - 1) : grid.columns;
   return (
     <View role="radiogroup" aria-label={grid.label} style={styles.grid}>
       {grid.options.map(({ value, text, icon }) => {
         const isChosen = value === grid.value;
         const ink = isChosen ? 'accent' : 'text';
         return (
-          <View key={value} style={{ width: `${100 / grid.columns}%`, padding: space.xs }}>
+          <View key={value} style={{ width: `${100 / columnCount}%`, padding: space.xs }}>
             <Touchable
               label={text}
               role="radio"

@@ -4,17 +4,18 @@ import CalendarX from 'lucide-react-native/icons/calendar-x';
 import type { ReactNode } from 'react';
 import {
   Banner,
+  Button,
   EmptyState,
   FailureBanner,
   Loaded,
+  OnlineButton,
   Screen,
   Text,
 } from '../../../components/index.ts';
 import { useMoment } from '../../../hooks/index.ts';
-import { useParams } from '../../../navigation/index.ts';
+import { useNavigator, useParams } from '../../../navigation/index.ts';
 import { BookingFields } from '../components/BookingFields.tsx';
 import { DoctorCard } from '../components/DoctorCard.tsx';
-import { BookingButton } from '../components/VisitButtons.tsx';
 import { useBookingForm } from '../hooks/useBookingForm.ts';
 import { useOpenSlots, useOwnConsultations, useOwnDoctor } from '../hooks/useConsultations.ts';
 import { useVisitWords } from '../hooks/useVisitWords.ts';
@@ -25,10 +26,11 @@ const NO_DOCTOR = {
 };
 const NO_SLOTS = {
   title: 'No times are open',
-  text: 'Write to your doctor from the Care tab to ask for one.',
+  text: 'You can ask your doctor for one.',
 };
 
 export function BookingScreen(): ReactNode {
+  const navigator = useNavigator();
   const params = useParams<'BookConsultation'>() ?? {};
   const { now } = useMoment();
   const words = useVisitWords();
@@ -51,12 +53,12 @@ export function BookingScreen(): ReactNode {
       footer={
         <>
           <FailureBanner message={failure} />
-          {!failure && (
+          {!failure && typical && (
             <Text variant="caption" color="muted" align="center">
               The link appears once your doctor confirms.
             </Text>
           )}
-          <BookingButton
+          <OnlineButton
             text={slot ? `Request ${words.when(slot)}` : 'Choose a time'}
             disabled={!slot || !!refusal}
             busy={form.isSubmitting}
@@ -79,7 +81,15 @@ export function BookingScreen(): ReactNode {
           open.length > 0 ? (
             <BookingFields slots={open} booking={booking} />
           ) : (
-            <EmptyState icon={CalendarX} {...(doctor === null ? NO_DOCTOR : NO_SLOTS)} />
+            <EmptyState icon={CalendarX} {...(doctor === null ? NO_DOCTOR : NO_SLOTS)}>
+              {doctor && (
+                <Button
+                  text="Write to your doctor"
+                  look="tinted"
+                  onPress={() => navigator.navigate('Chat', { kind: 'doctor' })}
+                />
+              )}
+            </EmptyState>
           )
         }
       </Loaded>

@@ -1,6 +1,6 @@
 import {
-  canMoveVisit,
   type CancelCause,
+  canMoveVisit,
   type Consultation,
   type Instant,
   isUpcomingVisit,
@@ -13,6 +13,7 @@ import {
   Card,
   EmptyState,
   Loaded,
+  OnlineButton,
   Row,
   Screen,
   Skeleton,
@@ -21,7 +22,7 @@ import {
 import { useMoment, useOnline } from '../../../hooks/index.ts';
 import { useNavigator, useParams } from '../../../navigation/index.ts';
 import { CancelSheet } from '../components/CancelSheet.tsx';
-import { BookingButton, JoinButton, LinkText } from '../components/VisitButtons.tsx';
+import { JoinButton, LinkText } from '../components/VisitButtons.tsx';
 import { VisitHeading } from '../components/VisitHeading.tsx';
 import { OtherTimeSection, ReasonSection, SummarySection } from '../components/VisitSections.tsx';
 import { useAddToCalendar } from '../hooks/useAddToCalendar.ts';
@@ -88,7 +89,7 @@ function OwnVisit({ visit, all }: { visit: Consultation; all: Consultation[] }):
       <ReasonSection visit={visit} />
       <Row wrap>
         {canMoveVisit(visit, 'reschedule', 'member', now) && (
-          <BookingButton
+          <OnlineButton
             text="Reschedule"
             look="grey"
             grow
@@ -105,7 +106,7 @@ function OwnVisit({ visit, all }: { visit: Consultation; all: Consultation[] }):
           />
         )}
         {!isUpcoming && cancelCause !== 'rescheduled' && (
-          <BookingButton
+          <OnlineButton
             text={status === 'offered' ? 'Request this time' : 'Book another time'}
             look="tinted"
             grow

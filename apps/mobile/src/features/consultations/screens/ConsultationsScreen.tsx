@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
-import { Screen } from '../../../components/index.ts';
+import { OnlineButton, Screen } from '../../../components/index.ts';
 import { useSession } from '../../../hooks/index.ts';
 import { useNavigator } from '../../../navigation/index.ts';
-import { BookingButton } from '../components/VisitButtons.tsx';
 import { VisitLists } from '../components/VisitLists.tsx';
 
 export function ConsultationsScreen(): ReactNode {
@@ -11,7 +10,7 @@ export function ConsultationsScreen(): ReactNode {
     <Screen
       title="Consultations"
       footer={
-        <BookingButton
+        <OnlineButton
           text="Book a consultation"
           onPress={() => navigator.navigate('BookConsultation')}
         />

@@ -13,6 +13,7 @@ import {
   Button,
   FailureBanner,
   Loaded,
+  OnlineButton,
   RowCard,
   Screen,
   toast,
@@ -21,7 +22,6 @@ import {
 import { useMoment, useSchemaForm } from '../../../hooks/index.ts';
 import { useNavigator } from '../../../navigation/index.ts';
 import { HoursFields } from '../components/HoursFields.tsx';
-import { BookingButton } from '../components/VisitButtons.tsx';
 import { VisitRow } from '../components/VisitRow.tsx';
 import { useConsultation } from '../hooks/useConsultations.ts';
 import { useHours, useSetHours } from '../hooks/useSchedule.ts';
@@ -72,7 +72,7 @@ function HoursEditor({ saved, onKeptOutside }: HoursEditorProps): ReactNode {
       footer={
         <>
           <FailureBanner message={isFaulty ? 'Check the fields marked above.' : form.error} />
-          <BookingButton text="Save hours" busy={form.isSubmitting} onPress={submit} />
+          <OnlineButton text="Save hours" busy={form.isSubmitting} onPress={submit} />
         </>
       }
     >

@@ -11,7 +11,7 @@ import Svg, { ClipPath, Defs, Path } from 'react-native-svg';
 import { Button, Card, Column, Figure, Row, Text, toast } from '../../../components/index.ts';
 import { newId, useLogs, useLogStore, useToday, useUnits } from '../../../hooks/index.ts';
 import { present } from '../../../services/present.ts';
-import { pale, useColors } from '../../../theme/index.ts';
+import { pale, useColors, useIsTextLarge } from '../../../theme/index.ts';
 import { useTodaysTargets } from '../hooks/useTodaysTargets.ts';
 import { TargetTag } from './TargetTag.tsx';
 
@@ -49,6 +49,7 @@ export function WaterToday(): ReactNode {
   const logs = useLogStore();
   const today = useToday();
   const units = useUnits();
+  const isTextLarge = useIsTextLarge();
   const measure = WATER_MEASURE[units];
   const total = totalWaterMl(useLogs('water', { from: today, to: today }));
   const target = useTodaysTargets()?.waterTargetMl;
@@ -64,7 +65,7 @@ export function WaterToday(): ReactNode {
   return (
     <Card gap="lg">
       <Row gap="xl">
-        <Tumbler share={target ? total / target : undefined} />
+        {!isTextLarge && <Tumbler share={target ? total / target : undefined} />}
         <Column grow gap="xs" align="flex-start">
           <Text variant="overline" color="muted">
             Today

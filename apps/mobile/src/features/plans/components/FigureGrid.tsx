@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Column, Figure, Row, Text } from '../../../components/index.ts';
-import { type ColorName, radius, space, useColors } from '../../../theme/index.ts';
+import { type ColorName, radius, space, useColors, useIsTextLarge } from '../../../theme/index.ts';
 
 export interface GridFigure {
   name: string;
@@ -12,10 +12,11 @@ export interface GridFigure {
 
 export function FigureGrid({ figures }: { figures: GridFigure[] }): ReactNode {
   const colors = useColors();
+  const minWidth = useIsTextLarge() ? 150 : 104;
   return (
     <View style={styles.grid}>
       {figures.map(({ name, value, unit, color }) => (
-        <Column key={name} accessible style={styles.cell}>
+        <Column key={name} accessible style={[styles.cell, { minWidth }]}>
           <Row gap="xs">
             <View style={[styles.dot, { backgroundColor: colors[color] }]} />
             <Text variant="secondary" color="muted">
@@ -31,6 +32,6 @@ export function FigureGrid({ figures }: { figures: GridFigure[] }): ReactNode {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.md },
-  cell: { width: '33.3%', minWidth: 104 },
+  cell: { width: '33.3%' },
   dot: { width: 8, height: 8, marginRight: space.xxs, borderRadius: radius.round },
 });

@@ -23,8 +23,8 @@ export function CurrentPrescription({ member, current, latest }: Props): ReactNo
   return (
     <Card>
       <Column gap="xxs">
-        <Row>
-          <Text variant="subtitle" role="heading" aria-level={2} grow>
+        <Row wrap justify="space-between">
+          <Text variant="subtitle" role="heading" aria-level={2}>
             {doseText(current)}
           </Text>
           <StatusTag version={current} today={today} />

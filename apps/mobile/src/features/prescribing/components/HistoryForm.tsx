@@ -3,12 +3,12 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import {
   Banner,
-  Button,
   Column,
   DateField,
   entriesOf,
   FailureBanner,
   NumberField,
+  OnlineButton,
   Screen,
   Section,
   TextField,
@@ -51,7 +51,7 @@ export function HistoryForm({ history }: { history?: MedicalHistory }): ReactNod
           <FailureBanner
             message={form.hasFieldErrors ? 'Check the answers that are marked.' : form.error}
           />
-          <Button text="Send to my doctor" busy={form.isSubmitting} onPress={form.submit} />
+          <OnlineButton text="Send to my doctor" busy={form.isSubmitting} onPress={form.submit} />
         </>
       }
     >

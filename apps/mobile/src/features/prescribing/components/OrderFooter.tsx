@@ -1,6 +1,6 @@
 import { PRESCRIPTION_STATUS_NAMES, regimenText } from '@stepwell/domain';
 import type { ReactNode } from 'react';
-import { Banner, Button, FailureBanner } from '../../../components/index.ts';
+import { Banner, Button, FailureBanner, OnlineButton } from '../../../components/index.ts';
 import type { OrderForm } from '../hooks/useOrderForm.ts';
 
 export function OrderFooter({ form, action }: { form: OrderForm; action: string }): ReactNode {
@@ -23,7 +23,7 @@ export function OrderFooter({ form, action }: { form: OrderForm; action: string 
   return (
     <>
       <FailureBanner message={form.error} />
-      <Button text={action} busy={form.isSubmitting} onPress={form.submit} />
+      <OnlineButton text={action} busy={form.isSubmitting} onPress={form.submit} />
     </>
   );
 }

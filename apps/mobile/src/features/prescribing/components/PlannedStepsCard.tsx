@@ -2,9 +2,10 @@ import { countOf, type PlannedStep } from '@stepwell/domain';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card, Column, Row, Text } from '../../../components/index.ts';
-import { space, themedStyles } from '../../../theme/index.ts';
+import { space, themedStyles, useFontScale } from '../../../theme/index.ts';
 
 const LOWEST_BAR = 20;
+const STEP_WIDTH = 47;
 const RISE = 36;
 
 export function PlannedStepsCard({
@@ -15,6 +16,7 @@ export function PlannedStepsCard({
   currentMg: number;
 }): ReactNode {
   const styles = useStyles();
+  const flexBasis = STEP_WIDTH * useFontScale();
   if (steps.length === 0) return null;
   return (
     <Card>
@@ -23,7 +25,7 @@ export function PlannedStepsCard({
       </Text>
       <Row wrap gap="xs" align="flex-end">
         {steps.map(({ doseMg, days }, index) => (
-          <Column key={doseMg} accessible style={styles.step}>
+          <Column key={doseMg} accessible style={[styles.step, { flexBasis }]}>
             <View
               style={[
                 styles.bar,
@@ -51,7 +53,7 @@ export function PlannedStepsCard({
 }
 
 const useStyles = themedStyles(colors => ({
-  step: { flexGrow: 1, flexBasis: 47, maxWidth: 120 },
+  step: { flexGrow: 1, maxWidth: 120 },
   bar: {
     alignItems: 'center',
     justifyContent: 'center',

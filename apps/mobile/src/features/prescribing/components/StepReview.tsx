@@ -53,8 +53,8 @@ export function StepReview({ member, facts, onlyWhenDue }: StepReviewProps): Rea
       {(isDue || !onlyWhenDue) && (
         <Card>
           <Column gap="xxs">
-            <Row>
-              <Text variant="heading" role="heading" aria-level={2} grow>
+            <Row wrap justify="space-between">
+              <Text variant="heading" role="heading" aria-level={2}>
                 Step review
               </Text>
               {!!reviewOn && (

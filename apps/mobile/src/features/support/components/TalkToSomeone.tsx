@@ -15,7 +15,7 @@ import {
 } from '../../../components/index.ts';
 import { useClinic, useMoment } from '../../../hooks/index.ts';
 import { useNavigator } from '../../../navigation/index.ts';
-import { type ColorName, space } from '../../../theme/index.ts';
+import { type ColorName, space, useFontScale } from '../../../theme/index.ts';
 import { useCallBacks } from '../hooks/useCallBacks.ts';
 import { OwnCallBack } from './OwnCallBack.tsx';
 
@@ -29,7 +29,7 @@ interface CallTileProps {
 
 function CallTile({ icon, color, title, detail, onPress }: CallTileProps): ReactNode {
   return (
-    <Card onPress={onPress} style={styles.tile}>
+    <Card onPress={onPress} style={[styles.tile, { flexBasis: 156 * useFontScale() }]}>
       <Row wrap gap="md">
         <IconDisc icon={icon} color={color} />
         <Column gap="xxs" style={styles.words}>
@@ -88,7 +88,7 @@ export function TalkToSomeone(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, flexBasis: 156 },
+  tile: { flexGrow: 1, flexShrink: 1 },
   // Below the icon in half a row, and beside it in a whole one.
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
   line: { paddingHorizontal: space.xs },

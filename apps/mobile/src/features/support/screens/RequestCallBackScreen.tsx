@@ -1,20 +1,19 @@
-import { CALL_TOPIC_NAMES } from '@stepwell/domain';
+import { CALL_TOPIC_NAMES, clinicRoutes } from '@stepwell/domain';
 import type { ReactNode } from 'react';
 import {
-  Button,
   ChoiceField,
   FailureBanner,
+  Loaded,
+  OnlineButton,
   Screen,
-  Skeleton,
   TextField,
 } from '../../../components/index.ts';
-import { useClinic, useOnline } from '../../../hooks/index.ts';
+import { useRead } from '../../../hooks/index.ts';
 import { CallWindowField } from '../components/CallWindowField.tsx';
 import { useCallBackForm } from '../hooks/useCallBackForm.ts';
 
 export function RequestCallBackScreen(): ReactNode {
-  const clinic = useClinic();
-  const online = useOnline();
+  const clinic = useRead(clinicRoutes.get);
   const form = useCallBackForm();
   return (
     <Screen
@@ -22,12 +21,7 @@ export function RequestCallBackScreen(): ReactNode {
       footer={
         <>
           <FailureBanner message={form.hasFieldErrors ? 'Check the marked fields.' : form.error} />
-          <Button
-            text={online ? 'Request call back' : 'You’re offline'}
-            disabled={!online}
-            busy={form.isSubmitting}
-            onPress={form.submit}
-          />
+          <OnlineButton text="Request call back" busy={form.isSubmitting} onPress={form.submit} />
         </>
       }
     >
@@ -44,7 +38,9 @@ export function RequestCallBackScreen(): ReactNode {
         options={CALL_TOPIC_NAMES}
         {...form.field('topic')}
       />
-      {clinic ? <CallWindowField hours={clinic} {...form.field('windowStart')} /> : <Skeleton />}
+      <Loaded query={clinic}>
+        {hours => <CallWindowField hours={hours} {...form.field('windowStart')} />}
+      </Loaded>
       <TextField
         label="Anything we should know?"
         optional

@@ -1,7 +1,7 @@
 import { type DoseStep, doseSteps, shortDate } from '@stepwell/domain';
 import Lock from 'lucide-react-native/icons/lock';
-import { type ReactNode, useRef } from 'react';
-import { ScrollView, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { Card, Column, Icon, Text } from '../../../components/index.ts';
 import { radius, space, themedStyles } from '../../../theme/index.ts';
 import type { Treatment } from '../hooks/useTreatment.ts';
@@ -22,7 +22,6 @@ export function DoseLadder({
   treatment: Treatment;
 }): ReactNode {
   const styles = useStyles();
-  const ladder = useRef<ScrollView>(null);
   const steps = doseSteps(versions, moment.now);
   const latest = steps.at(-1);
   if (!latest) return null;
@@ -34,14 +33,8 @@ export function DoseLadder({
       <Text variant="overline" color="muted" role="heading" aria-level={2}>
         Your dose steps
       </Text>
-      <ScrollView
-        ref={ladder}
-        horizontal
-        tabIndex={0}
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.ladder}
-        onContentSizeChange={() => ladder.current?.scrollToEnd({ animated: false })}
-      >
+      {/* It wraps, because a scroller's edge could cut "0.5 mg" down to "5 mg". */}
+      <View style={styles.ladder}>
         {steps.map((step, index) => {
           const isNow = step.until === null;
           const color = isNow ? 'onButton' : 'accent';
@@ -85,7 +78,7 @@ export function DoseLadder({
             </Text>
           </View>
         )}
-      </ScrollView>
+      </View>
       {goesOn && (
         <Text variant="secondary" color="muted">
           Only your doctor changes your dose.
@@ -96,7 +89,7 @@ export function DoseLadder({
 }
 
 const useStyles = themedStyles(colors => ({
-  ladder: { flexGrow: 1, alignItems: 'flex-end', gap: 6 },
+  ladder: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', gap: 6 },
   step: { flexGrow: 1, minWidth: 68, padding: space.sm, borderRadius: radius.input },
   past: { backgroundColor: colors.accentTint },
   now: { backgroundColor: colors.button },

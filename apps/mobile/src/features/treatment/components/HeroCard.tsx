@@ -37,11 +37,13 @@ export function HeroCard({
           <Path d={STEPS} fill={colors.heroShade} />
         </Svg>
       </View>
-      <Row>
-        <Icon icon={icon} color="onHero" size={16} />
-        <Text variant="overline" color="onHero" grow>
-          {overline}
-        </Text>
+      <Row wrap justify="space-between">
+        <Row style={{ flexShrink: 1 }}>
+          <Icon icon={icon} color="onHero" size={16} />
+          <Text variant="overline" color="onHero">
+            {overline}
+          </Text>
+        </Row>
         {corner}
       </Row>
       <Row wrap gap="md" align="flex-end">

@@ -21,10 +21,8 @@ export function PrescriptionCard({ treatment, current, onOpen }: PrescriptionCar
       <Row gap="md">
         <IconDisc icon={medicineIcon(current)} />
         <Column grow>
-          <Row>
-            <Text variant="heading" grow>
-              {doseText(current)}
-            </Text>
+          <Row wrap justify="space-between">
+            <Text variant="heading">{doseText(current)}</Text>
             <StatusTag version={current} today={moment.today} />
           </Row>
           <Text variant="secondary" color="muted">

@@ -2,7 +2,7 @@ import { dateIn, type Moment, shortDate, SITE_NAMES, type TakenDose } from '@ste
 import type { ReactNode } from 'react';
 import { Column, Field, Row, Text, Touchable } from '../../../components/index.ts';
 import type { Bound } from '../../../hooks/index.ts';
-import { radius, space, themedStyles } from '../../../theme/index.ts';
+import { radius, space, themedStyles, useIsTextLarge } from '../../../theme/index.ts';
 import { BodyFigure } from './BodyFigure.tsx';
 
 const INJECTIONS_SHOWN = 4;
@@ -15,6 +15,7 @@ interface SitePickerProps extends Bound<string | null> {
 
 /** A second tap clears the choice. */
 export function SitePicker({ value, onChange, earlier, moment }: SitePickerProps): ReactNode {
+  const isTextLarge = useIsTextLarge();
   const styles = useStyles();
   const recent = earlier.filter(({ site }) => site).slice(-INJECTIONS_SHOWN);
 
@@ -54,9 +55,11 @@ export function SitePicker({ value, onChange, earlier, moment }: SitePickerProps
     <Field label="Injection site" optional>
       <Row role="radiogroup" aria-label="Injection site" align="stretch">
         {side('left')}
-        <Column aria-hidden justify="center" style={styles.figure}>
-          <BodyFigure chosen={value} used={recent.flatMap(({ site }) => site ?? [])} />
-        </Column>
+        {!isTextLarge && (
+          <Column aria-hidden justify="center" style={styles.figure}>
+            <BodyFigure chosen={value} used={recent.flatMap(({ site }) => site ?? [])} />
+          </Column>
+        )}
         {side('right')}
       </Row>
     </Field>

@@ -18,7 +18,7 @@ export function WeightHeadline(): ReactNode {
   const { currentKg, changeKg, toGoalKg } = progress;
   return (
     <Row justify="space-between" wrap>
-      <Column>
+      <Column style={{ flexShrink: 1 }}>
         <Figure variant="hero" value={weightFigure(currentKg, units)} unit={WEIGHT_UNIT[units]} />
         <Text variant="secondary" weight="medium" color={changeKg < 0 ? 'success' : 'muted'}>
           {changeKg === 0

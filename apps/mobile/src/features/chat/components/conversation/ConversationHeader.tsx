@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { BackButton, Column, type HeaderProps, Row, Text } from '../../../../components/index.ts';
+import { MAX_FONT_SCALE } from '../../../../theme/index.ts';
 
 interface ConversationHeaderProps extends HeaderProps {
   avatar: ReactNode;
@@ -17,11 +18,16 @@ export function ConversationHeader({
       {onBack && <BackButton onPress={onBack} />}
       {avatar}
       <Column grow>
-        <Text variant="heading" role="heading" numberOfLines={2} maxFontSizeMultiplier={1.3}>
+        <Text
+          variant="heading"
+          role="heading"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE.large}
+        >
           {title}
         </Text>
         {!!caption && (
-          <Text variant="caption" color="muted" maxFontSizeMultiplier={1.3}>
+          <Text variant="caption" color="muted" maxFontSizeMultiplier={MAX_FONT_SCALE.large}>
             {caption}
           </Text>
         )}

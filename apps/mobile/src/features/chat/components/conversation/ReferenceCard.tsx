@@ -48,7 +48,7 @@ export function ReferenceCard({
             {target?.title ?? name}
           </Text>
           <Text variant="caption" color="muted">
-            {target?.detail ?? 'Details are not available'}
+            {target?.detail ?? 'Linked from the record'}
           </Text>
         </Column>
         {target && <Icon icon={ChevronRight} color="accent" size={18} />}

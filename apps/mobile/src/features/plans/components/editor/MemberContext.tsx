@@ -6,8 +6,8 @@ import {
   FOOD_PREF_NAMES,
   formatDate,
   formatWhole,
-  planStanding,
   type PlanKind,
+  planStanding,
   type PlanVersion,
   type Profile,
   type ProgressFacts,
@@ -16,8 +16,9 @@ import {
   weightText,
 } from '@stepwell/domain';
 import type { ReactNode } from 'react';
-import { Card, Divider, Loaded, Row, Text } from '../../../../components/index.ts';
+import { Card, Column, Divider, Loaded, Row, Text } from '../../../../components/index.ts';
 import { useToday } from '../../../../hooks/index.ts';
+import { useFontScale, useIsTextLarge } from '../../../../theme/index.ts';
 import { useProgressFacts } from '../../hooks/usePlanProgress.ts';
 import { usePlanVersions } from '../../hooks/usePlanVersions.ts';
 import { usePeriodFigures } from '../../hooks/useReviews.ts';
@@ -39,16 +40,17 @@ function Fact({
   value: string;
   note?: string | false;
 }): ReactNode {
+  const Line = useIsTextLarge() ? Column : Row;
   return (
-    <Row align="flex-start" accessible>
-      <Text variant="secondary" color="muted" style={{ width: 72 }}>
+    <Line align="flex-start" accessible>
+      <Text variant="secondary" color="muted" style={{ width: 72 * useFontScale() }}>
         {name}
       </Text>
-      <Text variant="secondary" weight="semibold" grow>
+      <Text variant="secondary" weight="semibold">
         {value}
         {!!note && <Text variant="secondary" color="muted">{` ${note}`}</Text>}
       </Text>
-    </Row>
+    </Line>
   );
 }
 

@@ -10,6 +10,7 @@ import {
 import type { ReactNode } from 'react';
 import { NumberField, Row, TextField } from '../../../../components/index.ts';
 import type { SchemaForm } from '../../../../hooks/index.ts';
+import { useIsTextLarge } from '../../../../theme/index.ts';
 import { LinesField } from './LinesField.tsx';
 import { MacroEnergy } from './MacroEnergy.tsx';
 
@@ -20,11 +21,12 @@ const PAIRS: TargetKey[][] = [
 ];
 
 export function CareFields({ form }: { form: SchemaForm<TypedPlan> }): ReactNode {
+  const rows = useIsTextLarge() ? PAIRS.flat().map(key => [key]) : PAIRS;
   return (
     <>
-      {PAIRS.map(pair => (
-        <Row key={pair[0]} gap="md" align="flex-start">
-          {pair.map(key => (
+      {rows.map(row => (
+        <Row key={row[0]} gap="md" align="flex-start">
+          {row.map(key => (
             <NumberField
               key={key}
               label={TARGET_RULES[key].name}
