@@ -1,7 +1,11 @@
 import { type ReactNode, useDeferredValue } from 'react';
 
-/** For content below the fold: it mounts in an interruptible render, after the rest is on screen. */
+/** False in a component's first render, and true in an interruptible one that follows it. */
+export function useHasRendered(): boolean {
+  return useDeferredValue(true, false);
+}
+
+/** For content below the fold, which mounts after the rest is on screen. */
 export function Deferred({ children }: { children: ReactNode }): ReactNode {
-  const isMounted = useDeferredValue(true, false);
-  return isMounted && children;
+  return useHasRendered() && children;
 }

@@ -19,6 +19,9 @@ export const size = {
 /** How far the system's text size may enlarge text. `large` is for text that starts large or never scrolls away. */
 export const MAX_FONT_SCALE = { body: 2, large: 1.3 };
 
+/** How many screens' worth of rows a long list keeps mounted. React Native's default is 21. */
+export const LIST_WINDOW_SIZE = 5;
+
 export const font = {
   regular: 'Inter-Regular',
   medium: 'Inter-Medium',

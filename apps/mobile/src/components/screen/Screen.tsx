@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
-import { space } from '../../theme/index.ts';
+import { LIST_WINDOW_SIZE, space } from '../../theme/index.ts';
 import { Column } from '../Layout.tsx';
 import { FormScrollView } from './FormScrollView.tsx';
 import { type FrameProps, ScreenFrame, useContentStyle } from './ScreenFrame.tsx';
@@ -39,6 +39,7 @@ export function ListScreen<Item>({
   return (
     <ScreenFrame {...frame}>
       <FlatList
+        windowSize={LIST_WINDOW_SIZE}
         data={items}
         keyExtractor={keyOf}
         renderItem={({ item, index }) => renderItem(item, index)}

@@ -1,19 +1,25 @@
 import { countOf } from '@stepwell/domain';
 import Weight from 'lucide-react-native/icons/weight';
 import { type ReactNode, useState } from 'react';
-import { EmptyState, ListScreen } from '../../../components/index.ts';
+import { EmptyState, ListScreen, useHasRendered } from '../../../components/index.ts';
 import { type Entry, useLogs } from '../../../hooks/index.ts';
 import { WeightRow } from '../components/WeightRow.tsx';
 import { WeightSheet } from '../components/WeightSheet.tsx';
 
+const INITIAL_ENTRY_COUNT = 20;
+
 export function WeightEntriesScreen(): ReactNode {
-  const weights = useLogs('weight').toReversed();
+  const isWholeHistory = useHasRendered();
+  const weights = useLogs(
+    'weight',
+    isWholeHistory ? {} : { last: INITIAL_ENTRY_COUNT },
+  ).toReversed();
   const [edited, setEdited] = useState<Entry<'weight'>>();
   return (
     <>
       <ListScreen
         title="Weight entries"
-        caption={countOf(weights.length, 'entry', 'entries')}
+        caption={isWholeHistory ? countOf(weights.length, 'entry', 'entries') : ' '}
         items={weights}
         keyOf={({ id }) => id}
         renderItem={(entry, index) => (

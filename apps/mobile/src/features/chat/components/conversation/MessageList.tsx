@@ -14,7 +14,7 @@ import {
 } from '../../../../components/index.ts';
 import { useMoment } from '../../../../hooks/index.ts';
 import { messageOf } from '../../../../services/http.ts';
-import { space, useColors } from '../../../../theme/index.ts';
+import { LIST_WINDOW_SIZE, space, useColors } from '../../../../theme/index.ts';
 import { useMarkRead } from '../../hooks/useMarkRead.ts';
 import { buildMessageRows, type MessageRow } from '../../service/messageRows.ts';
 import type { Conversation } from '../../store/chatClient.ts';
@@ -96,6 +96,7 @@ export function MessageList({
   const hasEarlierPage = (messages?.[0]?.seq ?? 1) > 1;
   return (
     <FlatList
+      windowSize={LIST_WINDOW_SIZE}
       inverted
       role="log"
       aria-label="Messages"
