@@ -68,3 +68,10 @@ it('deletes nothing when the keychain is locked', async () => {
   device.isLocked = false;
   expect((await vault.open()).get('weight')).toBe('90');
 });
+
+it('lists durable keys without the cached ones', async () => {
+  const store = await vault.open();
+  store.set('unsent', '91', { durable: true });
+  expect(store.keys('', { durable: true })).toEqual(['unsent']);
+  expect(store.keys('')).toEqual(['unsent', 'weight']);
+});

@@ -106,3 +106,15 @@ it('reads as many stored values for today with ten years of logs as with a month
 
   expect(countReads(3650)).toBe(countReads(30));
 });
+
+it('opens the received and unsent records of storage format 1', () => {
+  const store = memoryStore();
+  const { cache, unsent } = new OwnerStorage(store, 'robin');
+  cache.write('log/water/2027-01-01/a', createWaterRecord('a', '2027-01-01'));
+  cache.write('log/water/deleted/b', createWaterRecord('b'));
+  unsent.write('log/water/c', { ...createWaterRecord('c', TODAY), unsent: { turn: 1 } });
+
+  openLogStore(store);
+  expect(listIds(openLogStore(store))).toEqual(['a', 'c']);
+  expect(cache.keys('log/')).toEqual([]);
+});

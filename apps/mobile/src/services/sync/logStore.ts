@@ -16,6 +16,9 @@ import { getRecordId, type LogSlice, selectSlice, type SortKey } from './dayInde
 import { type Identity, Outbox, type Unsent, type UnsentRecord } from './outbox.ts';
 import { getSortKey, ServerCopy } from './serverCopy.ts';
 
+const FORMAT_KEY = 'logs/format';
+const FORMAT_VERSION = 2;
+
 /** A log as screens see it. */
 export type Entry<T extends LogType> = Log<T> & { type: T; unsent?: Unsent };
 
@@ -32,6 +35,7 @@ export class LogStore {
     private readonly onEdit?: () => void,
   ) {
     this.outbox = new Outbox(storage.unsent);
+    this.migrateStorage();
   }
 
   /** Oldest first. */
@@ -100,6 +104,16 @@ export class LogStore {
       if (!this.outbox.get(record)) this.outbox.put(record);
     }
     this.show(held);
+  }
+
+  /** Format 1 kept each record under `log/type/day/id`. Running this again after a crash is safe. */
+  private migrateStorage(): void {
+    const { cache } = this.storage;
+    if (cache.read(FORMAT_KEY) === FORMAT_VERSION) return;
+    const keys = cache.keys('log/').map(key => `log/${key}`);
+    this.keep(keys.flatMap(key => cache.read<LogRecord>(key) ?? []));
+    for (const key of keys) cache.remove(key);
+    cache.write(FORMAT_KEY, FORMAT_VERSION);
   }
 
   private listSortKeys(type: LogType, slice: LogSlice): SortKey[] {

@@ -6,7 +6,7 @@ import type { ProfileStore } from './profileStore.ts';
 
 const FIRST_RETRY_MS = 1000;
 const LONGEST_RETRY_MS = 60_000;
-const CURSOR = 'logs/cursor';
+const CURSOR = 'cursor';
 
 interface Cursor {
   since: number;
