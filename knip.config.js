@@ -7,9 +7,10 @@ export default {
     '.': {
       jest: { config: 'test/native/jest.config.js' },
       ignoreBinaries: ['psql'],
-      // test/native renders apps/mobile, and must use that workspace's copies of these.
+      // The tests render apps/mobile, and must use that workspace's copies of these.
       ignoreDependencies: [
         /^react-native(-|$)/,
+        'react',
         '@react-native-community/netinfo',
         '@react-navigation/native',
         '@tanstack/react-query',
@@ -20,7 +21,7 @@ export default {
         'dev/ports/*.ts',
         '{bench,dev}/rolldown.config.js',
         'test/**/*.{test,table,config}.{js,ts,tsx}',
-        'test/ports/browser.ts',
+        'test/ports/{browser.ts,reactNative.js}',
         'test/support/setUp*.ts',
       ],
     },

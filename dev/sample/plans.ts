@@ -17,17 +17,8 @@ import {
   STRENGTH_TEXT,
   targetsAround,
 } from './plansWording.ts';
-
-const COACH_REVIEW_DAY = 30;
-const DOCTOR_REVIEW_DAYS_AGO = 2;
-
-export function listReviewDaysAgo(member: SampleMember, { members }: Cast): number[] {
-  return [
-    member.joinedDaysAgo - COACH_REVIEW_DAY,
-    ...(member === members[0] ? [DOCTOR_REVIEW_DAYS_AGO] : []),
-  ];
-}
 import type { Story } from './story.ts';
+import { syncDosesBefore } from './treatment.ts';
 
 const startingPlan = (kcal: number): PlanContent => ({
   kind: 'care',
@@ -63,13 +54,15 @@ function plansOf(story: Story, { doctor, coach, members }: Cast, member: SampleM
         body: { kind, basedOn: versions[kind] },
       }),
     );
-  const review = (daysAgo: number, author: Person, body: typeof COACH_REVIEW): void =>
+  const review = (daysAgo: number, author: Person, body: typeof COACH_REVIEW): void => {
+    syncDosesBefore(story, member, daysAgo);
     story.at(daysAgo, '15:40', async () =>
       read(
         daysAgo,
         reviewAcknowledgementId(await author.api(progressReviewRoutes.publish, { params, body })),
       ),
     );
+  };
 
   const { joinedDaysAgo: joined, startWeightKg, course } = member;
   const kcal = Math.round((startWeightKg * 18) / 100) * 100;
@@ -81,16 +74,16 @@ function plansOf(story: Story, { doctor, coach, members }: Cast, member: SampleM
       strengthPlan(kcal - 100),
       'Your appetite has settled, so we can add some strength work.',
     );
-    review(joined - COACH_REVIEW_DAY, coach, COACH_REVIEW);
+    review(joined - 30, coach, COACH_REVIEW);
     publish(
-      joined - COACH_REVIEW_DAY,
+      joined - 30,
       { kind: 'diet', meals: GENTLE_MEALS },
       'Plainer choices for the days after a dose.',
     );
   }
 
   if (member === members[0]) {
-    review(DOCTOR_REVIEW_DAYS_AGO, doctor, DOCTOR_REVIEW);
+    review(2, doctor, DOCTOR_REVIEW);
     publish(
       1,
       strengthPlan(kcal - 100, 0.25, 8000),

@@ -8,6 +8,7 @@ import {
 } from '@stepwell/domain';
 import type { Cast, SampleMember } from './people.ts';
 import type { Story } from './story.ts';
+import { syncDosesBefore } from './treatment.ts';
 
 const PAUSED_DAYS_AGO = 20;
 /** Reviews that fell due since then are still waiting for the doctor. */
@@ -114,6 +115,7 @@ export function prescribing(story: Story, { members, doctor }: Cast): void {
       member,
       plannedSteps,
     ).entries()) {
+      if (basedOn > 0) syncDosesBefore(story, member, daysAgo);
       story.at(daysAgo, '08:00', () =>
         doctor.api(prescribingRoutes.prescribe, {
           params: { id: member.id },
@@ -121,7 +123,7 @@ export function prescribing(story: Story, { members, doctor }: Cast): void {
             medicine: product.name,
             frequencyDays: product.frequencyDays,
             startDate: story.date(daysAgo),
-            tickedWarnings: [...(HISTORIES[name]?.applies ?? []), 'after_break'],
+            tickedWarnings: HISTORIES[name]?.applies,
             plannedSteps,
             basedOn,
             ...order,

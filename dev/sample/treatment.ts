@@ -13,7 +13,6 @@ import {
 } from '@stepwell/domain';
 import { noise } from './noise.ts';
 import type { Cast, SampleMember } from './people.ts';
-import { listReviewDaysAgo } from './plans.ts';
 import type { Story } from './story.ts';
 
 type Saved<T extends 'dose' | 'symptom'> = LogInput<T> & { id: string };
@@ -68,6 +67,15 @@ async function logDoses(story: Story, member: SampleMember, until: PlainDate): P
   return doses;
 }
 
+const getLastSyncDaysAgo = ({ displayName }: SampleMember): number =>
+  (SILENT_DAYS[displayName] ?? 0) + 1;
+
+/** A prescription's warnings and a review's figures keep the doses as they stood, so those go in first. */
+export function syncDosesBefore(story: Story, member: SampleMember, daysAgo: number): void {
+  if (daysAgo >= getLastSyncDaysAgo(member))
+    story.at(daysAgo, '07:00', () => logDoses(story, member, story.date(daysAgo)));
+}
+
 async function logHistory(story: Story, member: SampleMember, { doctor }: Cast): Promise<void> {
   const params = { id: member.id };
   const until = story.date(SILENT_DAYS[member.displayName] ?? 0);
@@ -108,11 +116,7 @@ export function treatment(story: Story, cast: Cast): void {
       member.log('reminder', 'dose-time', { kind: 'dose', time, enabled: true }),
     );
     // All at the member's last sync, which keeps the first start short.
-    const lastSyncDaysAgo = (SILENT_DAYS[member.displayName] ?? 0) + 1;
-    story.at(lastSyncDaysAgo, '21:00', () => logHistory(story, member, cast));
-    // A review keeps the count of doses taken as it stood, so those go in before it.
-    for (const daysAgo of listReviewDaysAgo(member, cast).filter(days => days >= lastSyncDaysAgo))
-      story.at(daysAgo, '07:00', () => logDoses(story, member, story.date(daysAgo)));
+    story.at(getLastSyncDaysAgo(member), '21:00', () => logHistory(story, member, cast));
   });
 
   story.at(30, '07:40', () =>

@@ -145,3 +145,13 @@ it('shows the coach every tracker, read-only and by the member’s clock', async
   }
   expect(await app.accessibilityFaults()).toEqual([]);
 });
+
+it('withdraws Undo when a sheet opens', async () => {
+  const app = await clinic.open(await clinic.addMember());
+  await app.row('Water', 'Log your first glass').click();
+  await app.tap('+250 ml');
+  await app.button('Undo').waitFor();
+  await app.tap('Log water');
+  await app.button('Close').waitFor();
+  expect(await app.button('Undo').count()).toBe(0);
+});

@@ -1,6 +1,6 @@
 import { plusDays } from '@stepwell/domain';
 import { beforeEach, it } from 'vitest';
-import { prescribe } from '../scenes/prescribing.ts';
+import { answerHistory, prescribe } from '../scenes/prescribing.ts';
 import { dosesOf, reportSymptom, takeDose } from '../scenes/treatment.ts';
 import { expect, startBrowserClinic } from '../support/browser.ts';
 import { openRecord, openRecordTab } from './steps/caseload.ts';
@@ -194,4 +194,13 @@ it('asks which dose is meant when one is logged the day before it is due', async
   await expect
     .poll(async () => (await dosesOf(member)).map(({ status }) => status))
     .toEqual(['taken', 'taken', 'due']);
+});
+
+it('shows a dose from elsewhere on the dose card until one is logged here', async () => {
+  const member = await aMemberOn({});
+  await answerHistory(member, {
+    outsideGlp1: { medicine: 'Wegovy', doseMg: 0.5, lastDoseOn: '2027-01-03' },
+  });
+  const app = await clinic.open(member);
+  await expect(app.text('Your last Wegovy dose, as you told us: Sun 3 Jan')).toBeVisible();
 });

@@ -1,4 +1,4 @@
-import { logRoutes, profileRoutes } from '@stepwell/domain';
+import { datesIn, logRoutes, profileRoutes } from '@stepwell/domain';
 import { beforeEach, it } from 'vitest';
 import { expect, startBrowserClinic } from '../support/browser.ts';
 import { logWeight } from './steps/weight.ts';
@@ -50,6 +50,31 @@ it('acceptance 2: 95 kg shows the 5 % card once, and 94.9 kg the next day shows 
     await device.page.clock.runFor(2000);
     await expect(device.dialog('Milestone')).toBeHidden();
   }
+});
+
+it('celebrates a milestone that a corrected typo had already shown', async () => {
+  const app = await openWeight(await clinic.addMember());
+  const editWeight = async (from, to) => {
+    await app.row('Today', `${from}.0 kg`).click();
+    await app.fill({ Weight: to });
+    await app.tap('Save weight');
+  };
+  await editWeight('100', '95');
+  await app.tap('Keep going');
+  await editWeight('95', '99');
+
+  await editWeight('99', '94');
+  await expect(app.text('Your first 5%, Robin')).toBeVisible();
+});
+
+it('goes back to a date in a long list of entries', async () => {
+  const dates = datesIn({ from: '2026-11-01', to: '2026-12-31' });
+  const app = await openWeight(
+    await memberWith(Object.fromEntries(dates.map(date => [date, 101]))),
+  );
+  await app.tap('See all entries');
+  await app.fill({ 'Go back to a date': '2026-11-02' });
+  await expect(app.row('Sun 1 Nov', '101.0 kg')).toBeInViewport();
 });
 
 it('acceptance 12: a goal that gives BMI 17 cannot be saved', async () => {

@@ -91,7 +91,7 @@ describe('the treatment summary', () => {
     const subject = await clinic.addMember({ displayName: 'Wei 王 伟' });
 
     const { text } = await readSummary(subject);
-    expect(text).toContain('Wei [in another script: see the app]');
+    expect(text).toContain('Wei [in another script: ask the clinic]');
     expect(text).toContain(subject.email);
   });
 

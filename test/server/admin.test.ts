@@ -255,3 +255,18 @@ it('shows members the clinic record as the administrator saved it', async () => 
   await admin.api(clinicRoutes.update, { body });
   expect(await (await clinic.addMember()).api(clinicRoutes.get)).toEqual(body);
 });
+
+it('names the covering doctor on a consultation during the cover', async () => {
+  const { doctor, member } = await aPractice(clinic);
+  const date = (await aConsultation(clinic, member, 'confirmed', { doctor })).slotStart.slice(
+    0,
+    10,
+  );
+  expect(await consultationsOf(member)).toMatchObject([{ coverName: null }]);
+
+  await admin.api(adminRoutes.setCover, {
+    params: { id: doctor.id },
+    body: { coverId: clinic.doctor.id, from: date, to: date },
+  });
+  expect(await consultationsOf(member)).toMatchObject([{ coverName: clinic.doctor.displayName }]);
+});

@@ -1,5 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { authRoutes, clinicRoutes, createApi, DAY_MS, HOUR_MS, MINUTE_MS } from '@stepwell/domain';
+import {
+  authRoutes,
+  clinicRoutes,
+  createApi,
+  DAY_MS,
+  HOUR_MS,
+  MINUTE_MS,
+  profileRoutes,
+} from '@stepwell/domain';
 import { describe, expect, it } from 'vitest';
 import { connectSocket, startClinic } from '../support/clinic.ts';
 
@@ -113,4 +121,24 @@ describe('a token', () => {
     await expect(use(here.token)).rejects.toMatchObject({ status: 401 });
     await expect(connectSocket(clinic.url, here.token)).rejects.toThrow('unauthorized');
   });
+});
+
+it('resolves each of several simultaneous requests to its own token', async () => {
+  const members = [await clinic.addMember(), await clinic.addMember()];
+  const [first, second] = await Promise.all(members.map(member => member.token()));
+  const getOwnerId = token =>
+    createApi(
+      clinic.transport,
+      token,
+    )(profileRoutes.get).then(
+      ({ userId }) => userId,
+      ({ status }) => status,
+    );
+
+  expect(await Promise.all([second, 'unknown', first, second].map(getOwnerId))).toEqual([
+    members[1].id,
+    401,
+    members[0].id,
+    members[1].id,
+  ]);
 });

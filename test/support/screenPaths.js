@@ -48,7 +48,7 @@ export const SHEET_BUTTONS = {
     ['schedule', 'Offer slots'],
     ['schedule', /^Confirm/],
     ['schedule', /^Decline/],
-    ['members/:memberId/?tab=prescription', /^Hold/],
+    ['members/:memberId/?tab=prescription', /^Stay on/],
     ['members/:memberId/plans/:kind/draft', /Templates/],
     ['members/:memberId/messages', 'Saved replies'],
   ],

@@ -23,7 +23,7 @@ export async function reviewStep(app, action, fields = {}) {
   await app.tap(action);
   await app.fill(fields);
   await tickWarnings(app);
-  const confirm = app.button(`Confirm ${action.replace(/ to .*/, '').toLowerCase()}`);
+  const confirm = app.button(/^Confirm /);
   await confirm.click();
   await confirm.waitFor({ state: 'hidden' });
 }

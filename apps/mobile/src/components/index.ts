@@ -29,6 +29,7 @@ export * from './Logo.tsx';
 export * from './OnlineButton.tsx';
 export * from './PersonRow.tsx';
 export * from './ProgressBar.tsx';
+export { useScrollToError } from './screen/FormScrollView.tsx';
 export * from './screen/FormSheet.tsx';
 export * from './screen/Screen.tsx';
 export * from './screen/ScreenFrame.tsx';

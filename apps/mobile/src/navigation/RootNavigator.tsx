@@ -7,6 +7,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactNode, useMemo } from 'react';
+import { dismissActionToast } from '../components/index.ts';
 import { useSession } from '../hooks/index.ts';
 import { useColors, useIsWide, useScheme } from '../theme/index.ts';
 import type { Feature } from './feature.ts';
@@ -74,6 +75,7 @@ export function RootNavigator(): ReactNode {
   return (
     <NavigationContainer
       linking={linking}
+      onStateChange={dismissActionToast}
       theme={{ ...base, colors: { ...base.colors, background: page } }}
       documentTitle={{
         formatter: options => [options?.title, 'Stepwell'].filter(Boolean).join(' · '),

@@ -22,6 +22,8 @@ const FIRST_PAGE = ['-infinity', '00000000-0000-0000-0000-000000000000'];
 const SELECT = `
   select c.*, c.member_id as user_id, member.display_name as member_name,
     profiles.time_zone as member_time_zone, doctor.display_name as doctor_name,
+    (select display_name from covers join users on users.id = cover_id
+      where covers.doctor_id = c.doctor_id and starts_at <= c.slot_start and ends_at > c.slot_start) as cover_name,
     coalesce(weekly_hours.time_zone, (select time_zone from clinic)) as doctor_time_zone
   from consultations c
   join users doctor on doctor.id = c.doctor_id

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { Id } from '../api/fields.ts';
-import { Instant } from '../time/instant.ts';
+import { Instant, MINUTE_MS, msBetween } from '../time/instant.ts';
 
 export const AuditEntry = z.object({
   id: z.string(),
@@ -42,4 +42,27 @@ export function describeAuditAction(action: string): string {
   if (!method) return action;
   const part = RECORD_PARTS.find(([pattern]) => pattern.test(path))?.[1] ?? 'record';
   return `${method === 'GET' ? 'Viewed' : 'Updated'} ${part}`;
+}
+
+export type AuditGroup = [newest: AuditEntry, ...earlier: AuditEntry[]];
+
+function isSameViewing(newest: AuditEntry, earlier: AuditEntry): boolean {
+  return (
+    [newest, earlier].every(({ action }) => action.startsWith('GET ')) &&
+    newest.actorId === earlier.actorId &&
+    newest.subjectId === earlier.subjectId &&
+    newest.allowed === earlier.allowed &&
+    msBetween(earlier.at, newest.at) < MINUTE_MS
+  );
+}
+
+/** One screen makes many reads, so neighbouring ones are grouped. `entries` run newest first. */
+export function groupAuditEntries(entries: readonly AuditEntry[]): AuditGroup[] {
+  const groups: AuditGroup[] = [];
+  for (const entry of entries) {
+    const group = groups.at(-1);
+    if (group && isSameViewing(group[0], entry)) group.push(entry);
+    else groups.push([entry]);
+  }
+  return groups;
 }

@@ -10,7 +10,7 @@ export function visitCalendarFile(visit: Consultation): string {
     sequence: visit.calendarSequence,
     start: Date.parse(visit.slotStart),
     end: Date.parse(visit.slotEnd),
-    title: `${VISIT_MODE_NAMES[visit.mode]} consultation with ${visit.doctorName}`,
+    title: `${VISIT_MODE_NAMES[visit.mode]} consultation with ${visit.coverName ?? visit.doctorName}`,
     location: visit.link ? (numberInLink(visit.link) ?? visit.link) : undefined,
     status: 'CONFIRMED',
     classification: 'PRIVATE',

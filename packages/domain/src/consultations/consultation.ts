@@ -49,6 +49,8 @@ export const Consultation = z.object({
   memberTimeZone: z.string().nullable(),
   doctorId: Id,
   doctorName: z.string(),
+  /** The colleague who covers for that doctor at this time, and so attends. */
+  coverName: z.string().nullable(),
   doctorTimeZone: z.string(),
   slotStart: Instant,
   slotEnd: Instant,

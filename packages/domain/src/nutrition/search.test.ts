@@ -28,6 +28,7 @@ describe.each(
       'chocolate milk': 'Chocolate milk',
     },
     'finishes a word': { blueb: 'Blueberries', 'cottage ch': 'Cottage cheese' },
+    'finishes a shown name before a hidden one': { eg: 'Egg, boiled' },
     'forgives a typo': {
       avacado: 'Avocado',
       mlik: 'Semi-skimmed milk',

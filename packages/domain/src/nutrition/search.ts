@@ -7,6 +7,8 @@ import { slipsOf, stemOf, wordsOf } from './words.ts';
 export const LONGEST_FOOD_QUERY = 80;
 const MOST_WORDS = 6;
 const MOST_RESULTS = 20;
+/** Other names are not shown, so "eg" must offer Egg before Aubergine, which is also "eggplant". */
+const OTHER_NAME_DISTANCE = 5;
 
 const withSlips = (word: string): Query => ({
   combineWith: 'OR',
@@ -69,7 +71,12 @@ function indexOf(foods: readonly Food[]): (query: Query, typed: string[]) => Fin
   return (query, typed) =>
     sort(index.search(query), hit => hit.id as number).map(({ food, names, terms }) => {
       const matched = [...terms, ...terms.map(stemOf)];
-      const distances = (names as Name[]).map(name => distanceFrom(typed, name, matched));
+      const isUnfinished = typed.some(word => !matched.includes(word));
+      const distances = (names as Name[]).map(
+        (name, nameIndex) =>
+          distanceFrom(typed, name, matched) +
+          (isUnfinished && nameIndex > 0 ? OTHER_NAME_DISTANCE : 0),
+      );
       return { food: food as Food, distance: Math.min(...distances) };
     });
 }

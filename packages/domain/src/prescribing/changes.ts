@@ -5,7 +5,8 @@ import { keepsDoseDay, prescriptionAt } from './versions.ts';
 export const PRESCRIPTION_CHANGE_NAMES = {
   start: 'Start',
   step_up: 'Step up',
-  hold: 'Hold',
+  // To many clinicians, "hold" would mean that the medicine is withheld.
+  hold: 'Same dose',
   step_down: 'Step down',
   reschedule: 'New dose day',
   pause: 'Pause',

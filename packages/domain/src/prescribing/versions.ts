@@ -83,12 +83,19 @@ export function doseSteps(versions: readonly Prescription[], now: Instant): Dose
   const steps: DoseStep[] = [];
   for (const { medicine, doseMg, status, effectiveOn, effectiveAt } of standingVersions(versions)) {
     if (effectiveAt > now) break;
-    const last = steps.at(-1);
-    if (last?.until === null) {
-      if (status === 'active' && last.medicine === medicine && last.doseMg === doseMg) continue;
-      last.until = effectiveOn;
+    const isActive = status === 'active';
+    const open = steps.at(-1);
+    if (open?.until === null) {
+      open.until = effectiveOn;
+      // An amount that another replaced on its first day was a correction, not a step.
+      if (isActive && open.from === effectiveOn) steps.pop();
     }
-    if (status === 'active') steps.push({ medicine, doseMg, from: effectiveOn, until: null });
+    if (!isActive) continue;
+    const last = steps.at(-1);
+    const continues =
+      last?.until === effectiveOn && last.medicine === medicine && last.doseMg === doseMg;
+    if (continues) last.until = null;
+    else steps.push({ medicine, doseMg, from: effectiveOn, until: null });
   }
   return steps;
 }

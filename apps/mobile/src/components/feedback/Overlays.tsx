@@ -9,7 +9,7 @@ export function Overlays(): ReactNode {
   const { hosts, asked, toast } = useOverlays();
 
   useEffect(() => {
-    useOverlays.setState(state => ({ hosts: [...state.hosts, id] }));
+    useOverlays.setState(state => ({ hosts: [...state.hosts, id], toast: undefined }));
     return () => {
       // A question does not outlive the sheet or the sign-in that asked it.
       if (useOverlays.getState().hosts.at(-1) === id) useOverlays.getState().asked?.answer(false);

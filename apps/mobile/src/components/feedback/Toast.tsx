@@ -1,38 +1,35 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, size, space, themedStyles } from '../../theme/index.ts';
 import { LinkButton } from '../Button.tsx';
 import { Banner } from './Banner.tsx';
-import { type ToastMessage, useOverlays } from './overlayStore.ts';
+import { dismissToast, type ToastMessage } from './overlayStore.ts';
 
 const GLANCE_MS = 2500;
 const READ_MS = 6000;
 
-const dismiss = (): void => useOverlays.setState({ toast: undefined });
-
 export function Toast({ message }: { message: ToastMessage }): ReactNode {
   const { text, tone = 'success', action } = message;
   const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
+  const { top } = useSafeAreaInsets();
 
   useEffect(() => {
     const timer = setTimeout(
-      dismiss,
+      dismissToast,
       message.action || message.tone === 'danger' ? READ_MS : GLANCE_MS,
     );
     return () => clearTimeout(timer);
   }, [message]);
 
   const act = (): void => {
-    dismiss();
+    dismissToast();
     action?.onPress();
   };
 
   return (
-    <KeyboardStickyView style={[styles.container, { bottom: Math.max(bottom, space.md) }]}>
+    <View style={[styles.place, { top: top + space.sm }]}>
       <View style={[styles.toast, !action && styles.untouchable]}>
         <Banner
           text={text}
@@ -41,17 +38,16 @@ export function Toast({ message }: { message: ToastMessage }): ReactNode {
           action={action && <LinkButton text={action.text} onPress={act} />}
         />
       </View>
-    </KeyboardStickyView>
+    </View>
   );
 }
 
 const useStyles = themedStyles(colors => ({
-  container: {
+  // Clear of the header's corner buttons.
+  place: {
     position: 'absolute',
-    left: space.lg,
-    right: space.lg,
-    // Clear of the tab bar, or of a screen's main button.
-    marginBottom: size.tabBar + space.md,
+    left: 64,
+    right: 64,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },

@@ -53,3 +53,12 @@ export function toast(text: string, options?: Omit<ToastMessage, 'text'>): void 
   useOverlays.setState({ toast: { text, ...options } });
   AccessibilityInfo.announceForAccessibility(text);
 }
+
+export function dismissToast(): void {
+  useOverlays.setState({ toast: undefined });
+}
+
+/** A toast's action belongs to the screen that raised it. Its plain text may follow a navigation. */
+export function dismissActionToast(): void {
+  if (useOverlays.getState().toast?.action) dismissToast();
+}

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import type { Bound } from '../../hooks/index.ts';
 import { MAX_FONT_SCALE, space, themedStyles, typeScale, useColors } from '../../theme/index.ts';
@@ -7,6 +7,7 @@ import { Field, type FieldProps, InputBox } from './Field.tsx';
 
 export interface TextFieldProps
   extends FieldProps, Bound<string>, Omit<TextInputProps, 'value' | 'onChange'> {
+  ref?: Ref<TextInput>;
   compact?: boolean;
   icon?: Glyph;
   start?: ReactNode;

@@ -1,4 +1,4 @@
-import { shortDate, weightText } from '@stepwell/domain';
+import { daysBetween, formatDate, weightText } from '@stepwell/domain';
 import { curveMonotoneX, line } from 'd3-shape';
 import { Fragment, type ReactNode } from 'react';
 import { Circle, Line, Path, Rect } from 'react-native-svg';
@@ -18,6 +18,7 @@ interface LayerProps {
   layout: TimelineLayout;
 }
 
+const MAX_DAYS_WITHOUT_YEAR = 300;
 const MARK_WIDTH = 18;
 
 export function StepBands({
@@ -56,6 +57,8 @@ export function StepBands({
 export function Axes({ timeline: { range }, layout }: LayerProps): ReactNode {
   const { hairline } = useColors();
   const { x, left, right, height, weightTicks, dateTicks } = layout;
+  const datePattern =
+    daysBetween(range.from, range.to) > MAX_DAYS_WITHOUT_YEAR ? 'MMM yyyy' : 'd MMM';
   return (
     <>
       {weightTicks.map(({ y, text }) => (
@@ -69,7 +72,7 @@ export function Axes({ timeline: { range }, layout }: LayerProps): ReactNode {
           key={date}
           x={date === range.to ? right : x(date)}
           y={height - 8}
-          text={shortDate(date, range.to)}
+          text={formatDate(date, datePattern)}
           anchor={date === range.to ? 'end' : 'middle'}
         />
       ))}

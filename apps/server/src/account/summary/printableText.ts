@@ -7,5 +7,5 @@ const EMOJI = /\p{Emoji_Presentation}|\u200D|\uFE0F/gu;
 
 /** The PDF's font has Latin, Greek and Cyrillic letters only, and would print any other as a box. */
 export function toPrintableText(text: string): string {
-  return text.replace(EMOJI, '').replace(UNSUPPORTED_RUN, '[in another script: see the app]');
+  return text.replace(EMOJI, '').replace(UNSUPPORTED_RUN, '[in another script: ask the clinic]');
 }

@@ -154,7 +154,7 @@ function planSection({ carePlans, dietPlans }: CareRecord, { characters }: Room)
 }
 
 export function detailSections(record: CareRecord, room: Room): Section[] {
-  return [prescriptionsSection, sideEffectsSection, dosesSection, historySection, planSection].map(
+  return [historySection, prescriptionsSection, sideEffectsSection, dosesSection, planSection].map(
     section => section(record, room),
   );
 }

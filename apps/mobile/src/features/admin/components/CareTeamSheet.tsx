@@ -29,7 +29,7 @@ export function CareTeamSheet({
       <StaffChoiceField
         label="Doctor"
         role="doctor"
-        hint="Messages and bookings move to the new doctor."
+        hint="Messages and bookings move to the new doctor, who must confirm each booking again."
         {...form.field('doctorId')}
       />
       <StaffChoiceField label="Diet coach" role="coach" {...form.field('coachId')} />

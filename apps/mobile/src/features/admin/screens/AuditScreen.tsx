@@ -1,4 +1,9 @@
-import { type AuditEntry, dayAndTime, describeAuditAction } from '@stepwell/domain';
+import {
+  type AuditGroup,
+  dayAndTime,
+  describeAuditAction,
+  groupAuditEntries,
+} from '@stepwell/domain';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import type { ReactNode } from 'react';
 import {
@@ -8,20 +13,28 @@ import {
   ListScreen,
   Loaded,
   Tag,
+  Text,
 } from '../../../components/index.ts';
 import { useMoment } from '../../../hooks/index.ts';
 import { useNavigator, useParams } from '../../../navigation/index.ts';
 import { useAuditEntries, useRefetchOnFocus } from '../hooks/useAdminData.ts';
 
-function AuditRow({ entry }: { entry: AuditEntry }): ReactNode {
-  const action = [describeAuditAction(entry.action), entry.assigneeName].filter(Boolean).join(': ');
+function AuditRow({ group: [entry, ...earlier] }: { group: AuditGroup }): ReactNode {
+  const descriptions = new Set(
+    [entry, ...earlier].map(({ action }) => describeAuditAction(action)),
+  );
+  const action = [...descriptions].join(',').replaceAll(',Viewed', ',');
   const subjectName = entry.subjectId && (entry.subjectName ?? 'No such account now');
   return (
     <ListRow
       title={[action, subjectName].filter(Boolean).join(' · ')}
       detail={`${entry.actorName} · ${dayAndTime(entry.at, useMoment())}`}
       end={!entry.allowed && <Tag text="Refused" tone="danger" />}
-    />
+    >
+      {!!entry.assigneeName && (
+        <Text variant="secondary">{`Access given to ${entry.assigneeName}`}</Text>
+      )}
+    </ListRow>
   );
 }
 
@@ -49,9 +62,9 @@ export function AuditScreen(): ReactNode {
           />
         )
       }
-      items={entries.data ?? []}
-      keyOf={({ id }) => id}
-      renderItem={entry => <AuditRow entry={entry} />}
+      items={groupAuditEntries(entries.data ?? [])}
+      keyOf={([{ id }]) => id}
+      renderItem={group => <AuditRow group={group} />}
       onEndReached={entries.loadNextPage}
       empty={
         <Loaded query={entries}>

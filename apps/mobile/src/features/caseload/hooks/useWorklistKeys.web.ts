@@ -2,6 +2,8 @@ import { useEffect } from 'react';
 
 function nextFocus(key: string, from: HTMLElement, list: Element, record: Element): unknown {
   const stops = [...list.querySelectorAll('input, [aria-current]')];
+  if (from === document.body)
+    return key === 'ArrowDown' && list.checkVisibility() && list.querySelector('[aria-current]');
   const index = stops.indexOf(from);
   if (index === -1)
     return key === 'Escape' && record.contains(from) && list.querySelector('[aria-current=true]');

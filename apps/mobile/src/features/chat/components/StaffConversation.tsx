@@ -11,6 +11,7 @@ import { IconButton, LinkButton, Row } from '../../../components/index.ts';
 import { useClinic, useMoment, useWriteAction } from '../../../hooks/index.ts';
 import { useNavigator } from '../../../navigation/index.ts';
 import { space } from '../../../theme/index.ts';
+import { PassedQuestions } from './PassedQuestions.tsx';
 import { StaffThreadView } from './StaffThreadView.tsx';
 import { WaitTag } from './WaitTag.tsx';
 
@@ -66,9 +67,14 @@ export function StaffConversation({
           onPress={() => navigator.navigate('MemberRecord', { memberId }, { pop: true })}
         />
       }
-      renderToolbar={thread =>
-        !!thread.waitingSince && <WaitingBar thread={thread} waitingSince={thread.waitingSince} />
-      }
+      renderToolbar={thread => (
+        <>
+          {!!thread.waitingSince && (
+            <WaitingBar thread={thread} waitingSince={thread.waitingSince} />
+          )}
+          <PassedQuestions memberId={memberId} />
+        </>
+      )}
     />
   );
 }

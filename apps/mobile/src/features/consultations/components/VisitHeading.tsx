@@ -39,7 +39,10 @@ export function VisitHeading({ visit }: { visit: Consultation }): ReactNode {
   const isOwn = useSession().account.userId === visit.doctorId;
   const { date, time } = wallClock(visit.slotStart, timeZone);
   const isNear = Math.abs(daysBetween(today, date)) <= 1;
-  const how = `${VISIT_MODE_NAMES[visit.mode]}${isOwn ? '' : ` with ${visit.doctorName}`}`;
+  const doctorName = visit.coverName
+    ? `${visit.coverName}, covering for ${visit.doctorName}`
+    : visit.doctorName;
+  const how = `${VISIT_MODE_NAMES[visit.mode]}${isOwn && !visit.coverName ? '' : ` with ${doctorName}`}`;
   const zones = words.bothZones(visit);
   return (
     <Column gap="md">

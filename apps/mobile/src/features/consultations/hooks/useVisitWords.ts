@@ -66,7 +66,8 @@ export function useVisitWords(): VisitWords {
   return {
     status: visit => statusOf(visit, isDoctor, moment.now),
     when,
-    whoAndWhen: visit => `${isDoctor ? visit.memberName : visit.doctorName} · ${when(visit)}`,
+    whoAndWhen: visit =>
+      `${isDoctor ? visit.memberName : (visit.coverName ?? visit.doctorName)} · ${when(visit)}`,
     zone,
     bothZones(visit) {
       const name = zone(visit);

@@ -1,8 +1,8 @@
 import { LONGEST_FOOD_QUERY } from '@stepwell/domain';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Search from 'lucide-react-native/icons/search';
-import { type ReactNode, startTransition, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ReactNode, startTransition, useRef, useState } from 'react';
+import { StyleSheet, type TextInput } from 'react-native';
 import { Icon, TextField, Touchable } from '../../../components/index.ts';
 import { space } from '../../../theme/index.ts';
 
@@ -19,8 +19,15 @@ export function FoodSearchField({ onSearch, hasPickedFood }: FoodSearchFieldProp
     startTransition(() => onSearch(typed.trim()));
   };
 
+  const inputRef = useRef<TextInput>(null);
+  const clearText = (): void => {
+    changeText('');
+    inputRef.current?.focus();
+  };
+
   return (
     <TextField
+      ref={inputRef}
       label="Search foods"
       placeholder="Search foods"
       hideLabel
@@ -33,7 +40,7 @@ export function FoodSearchField({ onSearch, hasPickedFood }: FoodSearchFieldProp
       onChange={changeText}
       end={
         (!!text || hasPickedFood) && (
-          <Touchable label="Clear search" onPress={() => changeText('')} style={styles.clear}>
+          <Touchable label="Clear search" onPress={clearText} style={styles.clear}>
             <Icon icon={CircleX} color="muted" />
           </Touchable>
         )

@@ -1,11 +1,22 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
-import { Card, Checkbox, Column, Icon, Row, Text, TextField } from '../../../components/index.ts';
+import {
+  Card,
+  Checkbox,
+  Column,
+  Icon,
+  Row,
+  Text,
+  TextField,
+  useScrollToError,
+} from '../../../components/index.ts';
 import { radius, space, themedStyles } from '../../../theme/index.ts';
 import type { OrderForm } from '../hooks/useOrderForm.ts';
 
 export function OrderWarnings({ form }: { form: OrderForm }): ReactNode {
   const styles = useStyles();
+  const isUnticked = form.warnings.some(({ text }) => !form.tick(text).value);
+  const groupRef = useScrollToError(isUnticked ? form.error : undefined);
   if (form.warnings.length === 0) return null;
   const needsOverride = form.warnings.some(warning => warning.needsOverride);
   const tone = needsOverride ? 'danger' : 'warning';
@@ -17,7 +28,7 @@ export function OrderWarnings({ form }: { form: OrderForm }): ReactNode {
           Tick each warning
         </Text>
       </Row>
-      <Column role="group" aria-label="Warnings" gap="xs" style={styles.inset}>
+      <Column ref={groupRef} role="group" aria-label="Warnings" gap="xs" style={styles.inset}>
         {form.warnings.map(({ kind, text }) => (
           <Checkbox key={kind} label={text} {...form.tick(text)} />
         ))}

@@ -18,6 +18,7 @@ import { StepFactsView } from './StepFactsView.tsx';
 import { StepSheet } from './StepSheet.tsx';
 
 function choiceText({ change, doseMg }: StepChoice): string {
+  if (change === 'hold') return `Stay on ${doseMg} mg`;
   const name = PRESCRIPTION_CHANGE_NAMES[change];
   return change === 'step_up' || change === 'step_down' ? `${name} to ${doseMg} mg` : name;
 }

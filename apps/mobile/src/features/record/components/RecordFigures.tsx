@@ -28,10 +28,14 @@ interface KeyFigure {
   tone?: Tone;
 }
 
-function bodyFigures({ heightCm, startWeightKg }: Profile, progress: WeightProgress): KeyFigure[] {
+function bodyFigures(
+  { heightCm, startWeightKg }: Profile,
+  progress: WeightProgress,
+  weighedOn: string | undefined,
+): KeyFigure[] {
   return [
     {
-      title: 'Weight',
+      title: weighedOn ? `Weight · ${weighedOn}` : 'Weight',
       value: weightFigure(progress.currentKg, 'metric'),
       unit: 'kg',
       detail: progress.changeKg === 0 ? 'Start weight' : progressText(progress, 'metric'),
@@ -77,8 +81,12 @@ export function RecordFigures({ member, weights, roomy }: RecordFiguresProps): R
   const today = useToday();
   const doses = useDoses(member.userId).data;
   if (!weights) return <Skeleton heights={[88]} />;
-  const progress = weightProgress(member, weights.at(-1)?.weightKg);
-  const figures = [...bodyFigures(member, progress), doseFigure(doses, today)];
+  const latest = weights.at(-1);
+  const progress = weightProgress(member, latest?.weightKg);
+  const figures = [
+    ...bodyFigures(member, progress, latest && shortDate(latest.date, today)),
+    doseFigure(doses, today),
+  ];
   if (roomy) figures.push(goalFigure(member, progress));
 
   return (

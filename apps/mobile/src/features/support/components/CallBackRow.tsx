@@ -35,12 +35,13 @@ function StateTags({
   isMine: boolean;
   now: Instant;
 }): ReactNode {
-  const { windowStart, windowEnd, agentName } = callBack;
-  if (now < windowStart && !agentName) return null;
+  const { windowStart, windowEnd, agentName, lastCalledAt } = callBack;
+  if (now < windowStart && !agentName && !lastCalledAt) return null;
   return (
     <Row wrap gap="xs">
       {windowStart <= now && now < windowEnd && <Tag text="Due now" tone="warning" icon={Clock} />}
       {windowEnd <= now && <Tag text="Late" tone="danger" icon={Clock} />}
+      {!!lastCalledAt && <Tag text="Tried" />}
       {!!agentName && <Tag text={`With ${isMine ? 'you' : firstName(agentName)}`} />}
     </Row>
   );

@@ -45,7 +45,10 @@ export function OutcomeSheet({
         </>
       }
     >
-      <Text color="muted">The member sees the outcome in their support chat.</Text>
+      <Text color="muted">
+        The member sees the outcome in their support chat. A call before their chosen time does not
+        count as a try.
+      </Text>
     </Sheet>
   );
 }

@@ -1,11 +1,11 @@
 import {
+  dateIn,
   dayAndTime,
   doseText,
   justMissed,
   type Prescription,
   shortDate,
   takenDoses,
-  dateIn,
 } from '@stepwell/domain';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
@@ -14,11 +14,12 @@ import { type ReactNode, useState } from 'react';
 import { Button, Loaded } from '../../../components/index.ts';
 import { useClinic } from '../../../hooks/index.ts';
 import { useFirstSteps } from '../hooks/useFirstSteps.ts';
+import { useLastTakenText } from '../hooks/useLastTakenText.ts';
 import { type Treatment, useTreatment } from '../hooks/useTreatment.ts';
 import { CheckInSheet } from './CheckInSheet.tsx';
 import { DoseSheet } from './DoseSheet.tsx';
 import { DoseWarnings } from './DoseWarnings.tsx';
-import { lastTakenText, medicineIcon, whenText } from './doseWords.ts';
+import { medicineIcon, whenText } from './doseWords.ts';
 import { HeroCard } from './HeroCard.tsx';
 import { ReminderState } from './ReminderState.tsx';
 
@@ -36,7 +37,8 @@ function NoPrescription(): ReactNode {
 }
 
 function NoDoseDue({ treatment, stop }: { treatment: Treatment; stop: Prescription }): ReactNode {
-  const { doses, next, moment } = treatment;
+  const { next, moment } = treatment;
+  const lastTakenText = useLastTakenText(treatment);
   const isPause = stop.status === 'paused';
   const stopped = `${stop.doctorName} has ${stop.status} ${stop.medicine} from ${shortDate(stop.effectiveOn, moment.today)}.`;
   return (
@@ -45,7 +47,7 @@ function NoDoseDue({ treatment, stop }: { treatment: Treatment; stop: Prescripti
       overline="No dose due"
       headline={`Treatment ${stop.status}`}
       text={next ? `${stopped} Your next dose is ${whenText(next.dueAt, moment)}.` : stopped}
-      footnote={lastTakenText(doses, moment)}
+      footnote={lastTakenText}
     />
   );
 }
@@ -58,6 +60,7 @@ function Lead({
   onOpen: (sheet: 'dose' | 'checkIn') => void;
 }): ReactNode {
   const { current, coming, doses, next, moment } = treatment;
+  const lastTakenText = useLastTakenText(treatment);
   if (!current) return <NoPrescription />;
   if (current.status !== 'active') return <NoDoseDue treatment={treatment} stop={current} />;
   if (!next) return <NoDoseDue treatment={treatment} stop={coming ?? current} />;
@@ -73,7 +76,7 @@ function Lead({
       corner={<ReminderState />}
       headline={dayAndTime(next.dueAt, moment)}
       text={doseText(next)}
-      footnote={lastTakenText(doses, moment)}
+      footnote={lastTakenText}
       action={
         isWaiting ? (
           <Button text="Log dose" look="onHero" small onPress={() => onOpen('dose')} />

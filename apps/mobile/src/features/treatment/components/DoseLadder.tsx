@@ -1,13 +1,15 @@
-import { type DoseStep, doseSteps, shortDate } from '@stepwell/domain';
+import { countOf, type DoseStep, doseSteps, shortDate } from '@stepwell/domain';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Card, Column, Icon, Text } from '../../../components/index.ts';
-import { radius, space, themedStyles } from '../../../theme/index.ts';
+import { Card, Column, Icon, Text, useWidth } from '../../../components/index.ts';
+import { radius, space, themedStyles, useFontScale } from '../../../theme/index.ts';
 import type { Treatment } from '../hooks/useTreatment.ts';
 
 const TALLEST = 96;
 const LOWEST = 44;
+const TILE_WIDTH = 72;
+const GAP = 6;
 
 /** Milligrams compare only within one medicine. */
 function heightOf({ medicine, doseMg }: DoseStep, steps: DoseStep[]): number {
@@ -23,19 +25,23 @@ export function DoseLadder({
 }): ReactNode {
   const styles = useStyles();
   const steps = doseSteps(versions, moment.now);
+  const [width, measureProps] = useWidth();
+  const tileCount = Math.floor((width + GAP) / (TILE_WIDTH * useFontScale() + GAP));
   const latest = steps.at(-1);
   if (!latest) return null;
   const hasSwitched = steps.some(({ medicine }) => medicine !== latest.medicine);
   const goesOn = current?.status !== 'ended';
+  // Only whole tiles show: a scroller's edge could cut "0.5 mg" down to "5 mg".
+  const shown = steps.slice(-Math.max(1, goesOn ? tileCount - 1 : tileCount));
+  const hiddenCount = steps.length - shown.length;
 
   return (
     <Card>
       <Text variant="overline" color="muted" role="heading" aria-level={2}>
         Your dose steps
       </Text>
-      {/* It wraps, because a scroller's edge could cut "0.5 mg" down to "5 mg". */}
-      <View style={styles.ladder}>
-        {steps.map((step, index) => {
+      <View {...measureProps} style={styles.ladder}>
+        {shown.map((step, index) => {
           const isNow = step.until === null;
           const color = isNow ? 'onButton' : 'accent';
           return (
@@ -84,13 +90,25 @@ export function DoseLadder({
           Only your doctor changes your dose.
         </Text>
       )}
+      {hiddenCount > 0 && (
+        <Text
+          variant="secondary"
+          color="muted"
+        >{`Progress shows ${countOf(hiddenCount, 'earlier step')}.`}</Text>
+      )}
     </Card>
   );
 }
 
 const useStyles = themedStyles(colors => ({
-  ladder: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', gap: 6 },
-  step: { flexGrow: 1, minWidth: 68, padding: space.sm, borderRadius: radius.input },
+  ladder: { flexDirection: 'row', alignItems: 'flex-end', gap: GAP },
+  step: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: TILE_WIDTH,
+    padding: space.sm,
+    borderRadius: radius.input,
+  },
   past: { backgroundColor: colors.accentTint },
   now: { backgroundColor: colors.button },
   next: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.faint },

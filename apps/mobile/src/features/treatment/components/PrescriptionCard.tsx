@@ -2,9 +2,10 @@ import { dayAndTime, doseText, type Prescription } from '@stepwell/domain';
 import type { ReactNode } from 'react';
 import { Button, Card, Column, Divider, IconDisc, Row, Text } from '../../../components/index.ts';
 import type { DoseRequest } from '../hooks/useDoseForm.ts';
+import { useLastTakenText } from '../hooks/useLastTakenText.ts';
 import type { Treatment } from '../hooks/useTreatment.ts';
 import { DoseWarnings } from './DoseWarnings.tsx';
-import { directionsOf, lastTakenText, medicineIcon } from './doseWords.ts';
+import { directionsOf, medicineIcon } from './doseWords.ts';
 import { ComingChange, StatusTag } from './PrescriptionStatus.tsx';
 
 interface PrescriptionCardProps {
@@ -14,7 +15,8 @@ interface PrescriptionCardProps {
 }
 
 export function PrescriptionCard({ treatment, current, onOpen }: PrescriptionCardProps): ReactNode {
-  const { coming, doses, next, moment } = treatment;
+  const { coming, next, moment } = treatment;
+  const lastTakenText = useLastTakenText(treatment);
   const log = (): void => onOpen({ status: 'taken' });
   return (
     <Card>
@@ -39,7 +41,7 @@ export function PrescriptionCard({ treatment, current, onOpen }: PrescriptionCar
           <Text variant="subtitle">{next ? dayAndTime(next.dueAt, moment) : 'None due'}</Text>
         </Row>
         <Text variant="secondary" color="muted" align="right">
-          {lastTakenText(doses, moment)}
+          {lastTakenText}
         </Text>
       </Column>
       {coming && <ComingChange version={coming} today={moment.today} />}

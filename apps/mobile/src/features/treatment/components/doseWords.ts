@@ -1,6 +1,5 @@
 import {
   dayAndTime,
-  type Dose,
   doseText,
   formatDate,
   type Instant,
@@ -10,7 +9,6 @@ import {
   type Prescription,
   PRESCRIPTION_STATUS_NAMES,
   productFor,
-  takenDoses,
 } from '@stepwell/domain';
 import Pill from 'lucide-react-native/icons/pill';
 import Syringe from 'lucide-react-native/icons/syringe';
@@ -31,11 +29,6 @@ export function whenText(instant: Instant, moment: Moment): string {
   return dayAndTime(instant, moment)
     .replace(/^(Today|Yesterday|Tomorrow)/, day => day.toLowerCase())
     .replace(', ', ' at ');
-}
-
-export function lastTakenText(doses: readonly Dose[], moment: Moment): string {
-  const last = takenDoses(doses).at(-1);
-  return last ? `Last taken ${whenText(last.takenAt, moment)}` : 'No dose logged yet';
 }
 
 /** "Every 7 days, on Thursdays" */

@@ -23,9 +23,8 @@ import {
 import { useLogs, useLogStore, useProfile } from '../../../hooks/index.ts';
 import { present } from '../../../services/present.ts';
 import { useMilestones } from '../hooks/useMilestones.ts';
+import { RECENT_WEIGHTS } from '../service/withdrawnMilestones.ts';
 import { Medal } from './Medal.tsx';
-
-const RECENT_WEIGHT_COUNT = 30;
 
 function Celebration({
   milestone,
@@ -105,6 +104,6 @@ export function MilestoneOverlay(): ReactNode {
   const seenIds = new Set(useLogs('acknowledgement').map(({ id }) => id));
   const isUnseen = ({ id }: Milestone): boolean => !seenIds.has(id);
   // This runs at each launch and save, so the whole history is read only if a recent weight qualifies.
-  const recent = findMilestones(useProfile(), useLogs('weight', { last: RECENT_WEIGHT_COUNT }));
+  const recent = findMilestones(useProfile(), useLogs('weight', RECENT_WEIGHTS));
   return recent.some(isUnseen) && <UnseenMilestones isUnseen={isUnseen} />;
 }

@@ -19,9 +19,17 @@ import {
   Sheet,
   TextField,
 } from '../../../components/index.ts';
-import { type Entry, useSchemaForm, useToday, useUnits } from '../../../hooks/index.ts';
+import {
+  type Entry,
+  useLogStore,
+  useProfile,
+  useSchemaForm,
+  useToday,
+  useUnits,
+} from '../../../hooks/index.ts';
 import { useSaveWeight } from '../hooks/useSaveWeight.ts';
 import { useWeightProgress } from '../hooks/useWeightProgress.ts';
+import { resetWithdrawnMilestones } from '../service/withdrawnMilestones.ts';
 
 export function WeightSheet({
   entry,
@@ -33,7 +41,13 @@ export function WeightSheet({
   const units = useUnits();
   const today = useToday();
   const { currentKg } = useWeightProgress();
-  const save = useSaveWeight(entry, onClose);
+  const logs = useLogStore();
+  const profile = useProfile();
+  const finishEdit = (): void => {
+    resetWithdrawnMilestones(logs, profile);
+    onClose();
+  };
+  const save = useSaveWeight(entry, finishEdit);
   const form = useSchemaForm(
     z.object({ weightKg: typedWeight(units, entry?.weightKg), date: PlainDate, note: WeightNote }),
     {
@@ -57,7 +71,7 @@ export function WeightSheet({
             <DeleteLogButton
               entry={entry}
               description={`${weightText(entry.weightKg, units)} · ${dayName(entry.date, today)}`}
-              onDeleted={onClose}
+              onDeleted={finishEdit}
             />
           )}
         </>

@@ -1,18 +1,21 @@
-import { countOf } from '@stepwell/domain';
+import { countOf, PlainDate } from '@stepwell/domain';
 import Weight from 'lucide-react-native/icons/weight';
 import { type ReactNode, useState } from 'react';
-import { EmptyState, ListScreen, useHasRendered } from '../../../components/index.ts';
-import { type Entry, useLogs } from '../../../hooks/index.ts';
+import { DateField, EmptyState, ListScreen, useHasRendered } from '../../../components/index.ts';
+import { type Entry, useLogs, useToday } from '../../../hooks/index.ts';
 import { WeightRow } from '../components/WeightRow.tsx';
 import { WeightSheet } from '../components/WeightSheet.tsx';
 
 const INITIAL_ENTRY_COUNT = 20;
 
 export function WeightEntriesScreen(): ReactNode {
+  const today = useToday();
   const isWholeHistory = useHasRendered();
+  const [typedDate, setTypedDate] = useState('');
+  const to = PlainDate.safeParse(typedDate).data;
   const weights = useLogs(
     'weight',
-    isWholeHistory ? {} : { last: INITIAL_ENTRY_COUNT },
+    isWholeHistory ? { to } : { last: INITIAL_ENTRY_COUNT },
   ).toReversed();
   const [edited, setEdited] = useState<Entry<'weight'>>();
   return (
@@ -20,6 +23,16 @@ export function WeightEntriesScreen(): ReactNode {
       <ListScreen
         title="Weight entries"
         caption={isWholeHistory ? countOf(weights.length, 'entry', 'entries') : ' '}
+        header={
+          (!!typedDate || weights.length >= INITIAL_ENTRY_COUNT) && (
+            <DateField
+              label="Go back to a date"
+              max={today}
+              value={typedDate}
+              onChange={setTypedDate}
+            />
+          )
+        }
         items={weights}
         keyOf={({ id }) => id}
         renderItem={(entry, index) => (
@@ -29,8 +42,8 @@ export function WeightEntriesScreen(): ReactNode {
           <EmptyState
             icon={Weight}
             color="weight"
-            title="No weights yet"
-            text="Go back to log one."
+            title={to ? 'No weights by then' : 'No weights yet'}
+            text={to ? 'Choose a later date.' : 'Go back to log one.'}
           />
         }
       />

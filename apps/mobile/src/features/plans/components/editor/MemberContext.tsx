@@ -43,7 +43,7 @@ function Fact({
   const Line = useIsTextLarge() ? Column : Row;
   return (
     <Line align="flex-start" accessible>
-      <Text variant="secondary" color="muted" style={{ width: 72 * useFontScale() }}>
+      <Text variant="secondary" color="muted" style={{ flexShrink: 0, width: 72 * useFontScale() }}>
         {name}
       </Text>
       <Text variant="secondary" weight="semibold">
