@@ -5,7 +5,7 @@ import { createApp } from '../../apps/mobile/src/app/createApp.tsx';
 import { openSocketTransport } from '../../apps/mobile/src/features/chat/service/chatTransport.ts';
 import { recordingNotifier } from '../ports/notifier.ts';
 import { steeredHealth } from '../ports/steeredHealth.ts';
-import { memoryStore } from '../support/memoryStore.ts';
+import { memoryStore } from '../../apps/mobile/src/services/device/memoryStore.fixture.ts';
 import { fetchSignInCode } from '../support/sampleClinic.js';
 
 const serverUrl = globalThis.SAMPLE_CLINIC_URL;

@@ -2,7 +2,7 @@ import { createApi, LOG_TYPES, momentIn, plusMs } from '@stepwell/domain';
 import { onTestFinished } from 'vitest';
 import { OwnerStorage } from '../../apps/mobile/src/services/ownerStorage.ts';
 import { MemberData } from '../../apps/mobile/src/services/sync/memberData.ts';
-import { memoryStore } from './memoryStore.ts';
+import { memoryStore } from '../../apps/mobile/src/services/device/memoryStore.fixture.ts';
 
 /** The app's real sync engine, on a link that can be 'up', 'down' or 'losing replies'. */
 export class Phone {

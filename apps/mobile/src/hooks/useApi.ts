@@ -32,6 +32,10 @@ export function useWrite<R extends Route>(route: R): Write<R> {
   });
 }
 
+export function useClinicRead(): Read<typeof clinicRoutes.get> {
+  return useRead(clinicRoutes.get);
+}
+
 export function useClinic(): Clinic | undefined {
-  return useRead(clinicRoutes.get).data;
+  return useClinicRead().data;
 }

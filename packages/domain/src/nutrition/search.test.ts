@@ -28,7 +28,7 @@ describe.each(
       'chocolate milk': 'Chocolate milk',
     },
     'finishes a word': { blueb: 'Blueberries', 'cottage ch': 'Cottage cheese' },
-    'finishes a shown name before a hidden one': { eg: 'Egg, boiled' },
+    'finishes a shown name before a hidden one': { eg: 'Egg, boiled or poached' },
     'forgives a typo': {
       avacado: 'Avocado',
       mlik: 'Semi-skimmed milk',

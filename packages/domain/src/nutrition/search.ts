@@ -71,13 +71,11 @@ function indexOf(foods: readonly Food[]): (query: Query, typed: string[]) => Fin
   return (query, typed) =>
     sort(index.search(query), hit => hit.id as number).map(({ food, names, terms }) => {
       const matched = [...terms, ...terms.map(stemOf)];
-      const isUnfinished = typed.some(word => !matched.includes(word));
-      const distances = (names as Name[]).map(
-        (name, nameIndex) =>
-          distanceFrom(typed, name, matched) +
-          (isUnfinished && nameIndex > 0 ? OTHER_NAME_DISTANCE : 0),
-      );
-      return { food: food as Food, distance: Math.min(...distances) };
+      const distances = (names as Name[]).map(name => distanceFrom(typed, name, matched));
+      const isInexact = typed.some(word => !matched.includes(word));
+      const matchesShownName = (names as Name[])[0]?.words.some(word => matched.includes(word));
+      const penalty = isInexact && !matchesShownName ? OTHER_NAME_DISTANCE : 0;
+      return { food: food as Food, distance: Math.min(...distances) + penalty };
     });
 }
 

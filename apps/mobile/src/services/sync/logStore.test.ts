@@ -1,7 +1,7 @@
 import { momentIn, plusDays } from '@stepwell/domain';
 import fc from 'fast-check';
 import { expect, it, vi } from 'vitest';
-import { memoryStore } from '../../../../../test/support/memoryStore.ts';
+import { memoryStore } from '../device/memoryStore.fixture.ts';
 import { OwnerStorage } from '../ownerStorage.ts';
 import { LogStore } from './logStore.ts';
 

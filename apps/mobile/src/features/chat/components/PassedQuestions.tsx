@@ -1,11 +1,8 @@
-import { caseloadRoutes } from '@stepwell/domain';
 import type { ReactNode } from 'react';
 import { Banner } from '../../../components/index.ts';
-import { useRead } from '../../../hooks/index.ts';
+import { usePassedQuestions } from '../hooks/usePassedQuestions.ts';
 
-/** What support has passed on. The member expects the answer in this thread, which lacks the question. */
+/** The member expects the answer in the doctor's thread, which lacks the question. */
 export function PassedQuestions({ memberId }: { memberId: string }): ReactNode {
-  return useRead(caseloadRoutes.flags, { params: { id: memberId } })
-    .data?.items.filter(({ kind }) => kind === 'passed_by_support')
-    .map(({ id, text }) => <Banner key={id} text={text} />);
+  return usePassedQuestions(memberId).map(({ id, text }) => <Banner key={id} text={text} />);
 }

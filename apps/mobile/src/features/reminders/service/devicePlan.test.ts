@@ -1,4 +1,5 @@
 import { expect, it, vi } from 'vitest';
+import { memoryStore } from '../../../services/device/memoryStore.fixture.ts';
 import { OwnerStorage, rememberAccount } from '../../../services/ownerStorage.ts';
 import { present } from '../../../services/present.ts';
 import { LogStore } from '../../../services/sync/logStore.ts';
@@ -7,12 +8,7 @@ import { keepRemindersComing } from './devicePlan.ts';
 vi.mock('../../../services/device/timeZone', () => ({ deviceTimeZone: () => 'Asia/Tokyo' }));
 
 function storeWithWaterReminder() {
-  const values = new Map();
-  const store = {
-    get: key => values.get(key),
-    set: (key, value) => values.set(key, value),
-    keys: prefix => [...values.keys()].filter(key => key.startsWith(prefix)),
-  };
+  const store = memoryStore();
   const storage = new OwnerStorage(store, 'robin');
   rememberAccount(store, { userId: 'robin' });
   storage.cache.write('profile', { userId: 'robin', zones: [{ timeZone: 'UTC', from: '' }] });

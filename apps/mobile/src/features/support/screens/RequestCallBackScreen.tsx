@@ -1,4 +1,4 @@
-import { CALL_TOPIC_NAMES, clinicRoutes } from '@stepwell/domain';
+import { CALL_TOPIC_NAMES } from '@stepwell/domain';
 import type { ReactNode } from 'react';
 import {
   ChoiceField,
@@ -8,12 +8,12 @@ import {
   Screen,
   TextField,
 } from '../../../components/index.ts';
-import { useRead } from '../../../hooks/index.ts';
+import { useClinicRead } from '../../../hooks/index.ts';
 import { CallWindowField } from '../components/CallWindowField.tsx';
 import { useCallBackForm } from '../hooks/useCallBackForm.ts';
 
 export function RequestCallBackScreen(): ReactNode {
-  const clinic = useRead(clinicRoutes.get);
+  const clinic = useClinicRead();
   const form = useCallBackForm();
   return (
     <Screen

@@ -94,7 +94,7 @@ export function DoseLadder({
         <Text
           variant="secondary"
           color="muted"
-        >{`Progress shows ${countOf(hiddenCount, 'earlier step')}.`}</Text>
+        >{`See ${countOf(hiddenCount, 'earlier step')} on the Progress tab.`}</Text>
       )}
     </Card>
   );

@@ -1,4 +1,4 @@
-import type { KeyValueStore } from '../../apps/mobile/src/services/device/vault.types.ts';
+import type { KeyValueStore } from './vault.types.ts';
 
 /** A `KeyValueStore` that outlives a restart of the app, as the phone's does. */
 export function memoryStore(): KeyValueStore {
