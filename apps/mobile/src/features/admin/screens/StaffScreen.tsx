@@ -1,14 +1,13 @@
-import { countOf, hasCaseload, type StaffStatus } from '@stepwell/domain';
+import { countOf, hasCaseload, type Role, type StaffStatus } from '@stepwell/domain';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import {
-  Avatar,
   Button,
-  ListRow,
+  GroupedRow,
+  ListScreen,
   Loaded,
-  RowCard,
-  Screen,
-  Section,
+  PersonRow,
+  Text,
 } from '../../../components/index.ts';
 import { useClinic } from '../../../hooks/index.ts';
 import { useNavigator } from '../../../navigation/index.ts';
@@ -18,7 +17,7 @@ import { UnassignedRow } from '../components/UnassignedRow.tsx';
 import { WorkloadTags } from '../components/WorkloadTags.tsx';
 import { useRefetchOnFocus, useStaffList } from '../hooks/useAdminData.ts';
 
-const GROUP_TITLES = {
+const GROUP_TITLES: Partial<Record<Role | 'deactivated', string>> = {
   doctor: 'Doctors',
   coach: 'Diet coaches',
   support: 'Support',
@@ -37,57 +36,63 @@ function describeStaff(staff: StaffStatus): string {
     .join(' · ');
 }
 
-function StaffGroup({ title, staff }: { title: string; staff: StaffStatus[] }): ReactNode {
+function getGroupTitle({ isActive, role }: StaffStatus): string | undefined {
+  return GROUP_TITLES[isActive ? role : 'deactivated'];
+}
+
+function StaffRow({ account }: { account: StaffStatus }): ReactNode {
   const navigator = useNavigator();
-  if (staff.length === 0) return null;
   return (
-    <Section title={title}>
-      <RowCard>
-        {staff.map(account => (
-          <ListRow
-            key={account.id}
-            start={
-              <Avatar name={account.displayName} tone={account.isActive ? 'accent' : 'muted'} />
-            }
-            title={account.displayName}
-            detail={describeStaff(account)}
-            onPress={() => navigator.navigate('StaffDetail', { staffId: account.id })}
-          >
-            <WorkloadTags workload={account} />
-          </ListRow>
-        ))}
-      </RowCard>
-    </Section>
+    <PersonRow
+      name={account.displayName}
+      isSelected={false}
+      onPress={() => navigator.navigate('StaffDetail', { staffId: account.id })}
+    >
+      <Text weight="semibold">{account.displayName}</Text>
+      <Text variant="secondary" color="muted">
+        {describeStaff(account)}
+      </Text>
+      <WorkloadTags workload={account} />
+    </PersonRow>
   );
 }
 
 export function StaffScreen(): ReactNode {
   const [isAdding, setIsAdding] = useState(false);
+  const query = useStaffList();
+  const staff = Object.values(GROUP_TITLES).flatMap(
+    title => query.data?.items.filter(account => getGroupTitle(account) === title) ?? [],
+  );
+  const titles = staff.map(getGroupTitle);
   useRefetchOnFocus();
+
   return (
-    <Screen
-      title="Staff"
-      caption={useClinic()?.name}
-      actions={<Button text="Add staff" icon={Plus} small onPress={() => setIsAdding(true)} />}
-    >
-      <Loaded query={useStaffList()} skeleton={[150, 80, 80]}>
-        {({ items, unassigned }) => (
-          <>
-            <SetupWarnings staff={items} />
-            <UnassignedRow workload={unassigned} />
-            {Object.entries(GROUP_TITLES).map(([group, title]) => (
-              <StaffGroup
-                key={group}
-                title={title}
-                staff={items.filter(
-                  ({ isActive, role }) => (isActive ? role : 'deactivated') === group,
-                )}
-              />
-            ))}
-          </>
+    <>
+      <ListScreen
+        title="Staff"
+        caption={useClinic()?.name}
+        actions={<Button text="Add staff" icon={Plus} small onPress={() => setIsAdding(true)} />}
+        items={staff}
+        keyOf={({ id }) => id}
+        renderItem={(account, index) => (
+          <GroupedRow
+            heading={titles[index - 1] === titles[index] ? undefined : titles[index]}
+            isLast={titles[index + 1] !== titles[index]}
+          >
+            <StaffRow account={account} />
+          </GroupedRow>
         )}
-      </Loaded>
+      >
+        <Loaded query={query} skeleton={[150, 80, 80]}>
+          {({ items, unassigned }) => (
+            <>
+              <SetupWarnings staff={items} />
+              <UnassignedRow workload={unassigned} />
+            </>
+          )}
+        </Loaded>
+      </ListScreen>
       {isAdding && <StaffSheet onClose={() => setIsAdding(false)} />}
-    </Screen>
+    </>
   );
 }

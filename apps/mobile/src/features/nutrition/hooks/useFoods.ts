@@ -14,9 +14,9 @@ export function useFoodById(): (id: string) => Food | undefined {
 export function useFoodResults(query: string): Food[] | undefined {
   const own = useLogs('food');
   const search = useMemo(() => foodSearch(own), [own]);
-  // Builds the index once the screen has drawn, so that the first keystroke does not.
+  // A search after the screen has rendered builds the index, so that the first keystroke does not.
   useEffect(() => {
-    const timer = setTimeout(() => search(''), 0);
+    const timer = setTimeout(() => search('a'), 0);
     return () => clearTimeout(timer);
   }, [search]);
   return useMemo(() => (query ? search(query) : undefined), [search, query]);
