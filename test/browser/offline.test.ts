@@ -108,7 +108,7 @@ it('leaves nothing in the browser but pending records once its tab is closed', a
 });
 
 it('comes back online by itself after one request fails while the socket stays up', async () => {
-  const app = await clinic.open(clinic.doctor);
+  const app = await clinic.open(await clinic.addUser({ role: 'doctor' }));
   await app.page.waitForLoadState('networkidle');
   await app.page.route('**/challenges', route => route.abort());
   await app.tab('Account').click();

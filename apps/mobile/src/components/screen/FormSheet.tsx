@@ -27,7 +27,6 @@ export function FormSheet({ form, action, danger, ...sheet }: FormSheetProps): R
           <OnlineButton
             text={action}
             look={danger ? 'danger' : 'filled'}
-
             busy={form.isSubmitting}
             onPress={form.submit}
           />
