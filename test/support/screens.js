@@ -55,6 +55,12 @@ export function appIn(page) {
       await page.waitForFunction(() =>
         globalThis.document.getAnimations().every(({ playState }) => playState !== 'running'),
       );
+      // A modal gets its role in a render that follows the end of its animation.
+      await page.waitForFunction(
+        () =>
+          !globalThis.document.querySelector('[aria-modal]') ||
+          !!globalThis.document.querySelector('[aria-modal][role]'),
+      );
       const { violations } = await page.evaluate(() => globalThis.axe.run());
       return violations
         .filter(({ impact }) => impact === 'serious' || impact === 'critical')
