@@ -43,11 +43,11 @@ export function WeightSheet({
   const { currentKg } = useWeightProgress();
   const logs = useLogStore();
   const profile = useProfile();
-  const finishEdit = (): void => {
+  const finishDelete = (): void => {
     resetWithdrawnMilestones(logs, profile);
     onClose();
   };
-  const save = useSaveWeight(entry, finishEdit);
+  const save = useSaveWeight(entry, onClose);
   const form = useSchemaForm(
     z.object({ weightKg: typedWeight(units, entry?.weightKg), date: PlainDate, note: WeightNote }),
     {
@@ -71,7 +71,7 @@ export function WeightSheet({
             <DeleteLogButton
               entry={entry}
               description={`${weightText(entry.weightKg, units)} · ${dayName(entry.date, today)}`}
-              onDeleted={finishEdit}
+              onDeleted={finishDelete}
             />
           )}
         </>

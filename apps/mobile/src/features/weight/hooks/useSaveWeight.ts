@@ -1,6 +1,7 @@
 import { dayName, expectedInsteadOf, type LogInput, plusDays, weightText } from '@stepwell/domain';
 import { confirm } from '../../../components/index.ts';
-import { type Entry, useLogStore, useToday, useUnits } from '../../../hooks/index.ts';
+import { type Entry, useLogStore, useProfile, useToday, useUnits } from '../../../hooks/index.ts';
+import { resetWithdrawnMilestones } from '../service/withdrawnMilestones.ts';
 
 const NEARBY_DAYS = 120;
 
@@ -10,6 +11,7 @@ export function useSaveWeight(
   onSaved: () => void,
 ): (weight: LogInput<'weight'>) => Promise<void> {
   const logs = useLogStore();
+  const profile = useProfile();
   const units = useUnits();
   const today = useToday();
 
@@ -40,9 +42,12 @@ export function useSaveWeight(
 
   return async weight => {
     if (!(await isMeant(weight)) || !(await mayReplace(weight))) return;
+    const replacesEntry = !!edited || !!logs.get('weight', weight.date);
     // The new day is saved first, so that moving an entry can never lose it.
     logs.save('weight', weight.date, weight);
     if (edited && edited.date !== weight.date) logs.remove('weight', edited.id);
+    // Adding a weight withdraws no milestone, and the check may read the whole history.
+    if (replacesEntry) resetWithdrawnMilestones(logs, profile);
     onSaved();
   };
 }
