@@ -12,6 +12,18 @@ interface GroupedRowProps {
   children: ReactNode;
 }
 
+/** `headings` has each row's group heading, in the list's order. */
+export function getGroupProps(
+  headings: readonly (string | undefined)[],
+  index: number,
+): Pick<GroupedRowProps, 'heading' | 'isLast'> {
+  const heading = headings[index];
+  return {
+    heading: headings[index - 1] === heading ? undefined : heading,
+    isLast: headings[index + 1] !== heading,
+  };
+}
+
 /** A long list draws only the rows in view, so each draws its own slice of the group's card. */
 export function GroupedRow({
   heading,

@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import {
   Button,
+  getGroupProps,
   GroupedRow,
   ListScreen,
   Loaded,
@@ -75,10 +76,7 @@ export function StaffScreen(): ReactNode {
         items={staff}
         keyOf={({ id }) => id}
         renderItem={(account, index) => (
-          <GroupedRow
-            heading={titles[index - 1] === titles[index] ? undefined : titles[index]}
-            isLast={titles[index + 1] !== titles[index]}
-          >
+          <GroupedRow {...getGroupProps(titles, index)}>
             <StaffRow account={account} />
           </GroupedRow>
         )}

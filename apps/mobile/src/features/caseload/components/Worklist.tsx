@@ -6,6 +6,7 @@ import { type ReactNode, useState } from 'react';
 import {
   Button,
   EmptyState,
+  getGroupProps,
   GroupedRow,
   IconButton,
   ListScreen,
@@ -46,8 +47,13 @@ export function Worklist({ kind, onFilter, openId, onOpen }: WorklistProps): Rea
   const counts = useCaseloadCounts();
   const list = useCaseload(search ?? '', kind);
   const entries = list.data ?? [];
-  const groups = entries.map(({ flags }) => caseloadGroupOf(flags));
   const isNarrowed = !!kind || !!search?.trim();
+  const headings = entries.map(({ flags }) => {
+    const group = caseloadGroupOf(flags);
+    return [CASELOAD_GROUP_NAMES[group], !isNarrowed && counts?.groups[group]]
+      .filter(Boolean)
+      .join(' · ');
+  });
 
   const showAll = (): void => {
     setSearch(undefined);
@@ -68,25 +74,20 @@ export function Worklist({ kind, onFilter, openId, onOpen }: WorklistProps): Rea
       header={<WorklistFilters {...{ kind, onFilter, search }} onSearch={setSearch} />}
       items={entries}
       keyOf={({ userId }) => userId}
-      renderItem={(entry, index) => {
-        const group = caseloadGroupOf(entry.flags);
-        const heading = [CASELOAD_GROUP_NAMES[group], !isNarrowed && counts?.groups[group]];
-        return (
-          <GroupedRow
-            heading={groups[index - 1] === group ? undefined : heading.filter(Boolean).join(' · ')}
-            headingAction={
-              isWide && (
-                <Text variant="caption" color="muted">
-                  Last log
-                </Text>
-              )
-            }
-            isLast={groups[index + 1] !== group}
-          >
-            <WorklistRow entry={entry} isOpen={entry.userId === openId} onOpen={onOpen} />
-          </GroupedRow>
-        );
-      }}
+      renderItem={(entry, index) => (
+        <GroupedRow
+          {...getGroupProps(headings, index)}
+          headingAction={
+            isWide && (
+              <Text variant="caption" color="muted">
+                Last log
+              </Text>
+            )
+          }
+        >
+          <WorklistRow entry={entry} isOpen={entry.userId === openId} onOpen={onOpen} />
+        </GroupedRow>
+      )}
       onEndReached={() => list.hasNextPage && void list.fetchNextPage()}
       empty={
         <Loaded query={list} skeleton={[160, 240, 160]}>

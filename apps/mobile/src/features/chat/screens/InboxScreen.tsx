@@ -3,6 +3,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactNode } from 'react';
 import {
   EmptyState,
+  getGroupProps,
   GroupedRow,
   ListScreen,
   Loaded,
@@ -38,10 +39,7 @@ export function InboxScreen(): ReactNode {
           items={threads}
           keyOf={({ id }) => id}
           renderItem={(thread, index) => (
-            <GroupedRow
-              heading={headings[index - 1] === headings[index] ? undefined : headings[index]}
-              isLast={headings[index + 1] !== headings[index]}
-            >
+            <GroupedRow {...getGroupProps(headings, index)}>
               <StaffThreadRow
                 thread={thread}
                 isSelected={isWide && thread.memberId === selectedMemberId}

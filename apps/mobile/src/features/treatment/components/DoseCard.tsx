@@ -36,9 +36,16 @@ function NoPrescription(): ReactNode {
   );
 }
 
-function NoDoseDue({ treatment, stop }: { treatment: Treatment; stop: Prescription }): ReactNode {
+function NoDoseDue({
+  treatment,
+  stop,
+  footnote,
+}: {
+  treatment: Treatment;
+  stop: Prescription;
+  footnote: string;
+}): ReactNode {
   const { next, moment } = treatment;
-  const lastTakenText = useLastTakenText(treatment);
   const isPause = stop.status === 'paused';
   const stopped = `${stop.doctorName} has ${stop.status} ${stop.medicine} from ${shortDate(stop.effectiveOn, moment.today)}.`;
   return (
@@ -47,7 +54,7 @@ function NoDoseDue({ treatment, stop }: { treatment: Treatment; stop: Prescripti
       overline="No dose due"
       headline={`Treatment ${stop.status}`}
       text={next ? `${stopped} Your next dose is ${whenText(next.dueAt, moment)}.` : stopped}
-      footnote={lastTakenText}
+      footnote={footnote}
     />
   );
 }
@@ -62,8 +69,10 @@ function Lead({
   const { current, coming, doses, next, moment } = treatment;
   const lastTakenText = useLastTakenText(treatment);
   if (!current) return <NoPrescription />;
-  if (current.status !== 'active') return <NoDoseDue treatment={treatment} stop={current} />;
-  if (!next) return <NoDoseDue treatment={treatment} stop={coming ?? current} />;
+  if (current.status !== 'active')
+    return <NoDoseDue treatment={treatment} stop={current} footnote={lastTakenText} />;
+  if (!next)
+    return <NoDoseDue treatment={treatment} stop={coming ?? current} footnote={lastTakenText} />;
 
   // Between doses the card does not invite another.
   const isWaiting = next.dueDate <= moment.today || !!justMissed(doses, moment);
