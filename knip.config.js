@@ -10,7 +10,6 @@ export default {
       // The tests render apps/mobile, and must use that workspace's copies of these.
       ignoreDependencies: [
         /^react-native(-|$)/,
-        'react',
         '@react-native-community/netinfo',
         '@react-navigation/native',
         '@tanstack/react-query',

@@ -54,7 +54,7 @@ describe('one member’s first 20 weeks', () => {
     await expect(doctorApp.text('Step review due: 0.25 mg')).toBeVisible();
     await expect(doctorApp.text('Moderate nausea · 4 Feb')).toBeVisible();
 
-    await reviewStep(doctorApp, /^Stay on/, { 'Note to Wyn': 'Let the nausea settle.' });
+    await reviewStep(doctorApp, 'Stay on 0.25 mg', { 'Note to Wyn': 'Let the nausea settle.' });
     await expect(doctorApp.text('Step review due')).toBeHidden();
     await memberApp.tab('Today').click();
     await expect(memberApp.heading('You stay on Wegovy 0.25 mg')).toBeVisible();

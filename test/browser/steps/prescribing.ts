@@ -23,7 +23,8 @@ export async function reviewStep(app, action, fields = {}) {
   await app.tap(action);
   await app.fill(fields);
   await tickWarnings(app);
-  const confirm = app.button(/^Confirm /);
+  const change = action.replace(/^Stay on .*/, 'same dose').replace(/ to .*/, '');
+  const confirm = app.button(`Confirm ${change.toLowerCase()}`);
   await confirm.click();
   await confirm.waitFor({ state: 'hidden' });
 }
